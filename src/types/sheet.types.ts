@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Matrix, Point } from './geometry.types';
+import type { Matrix, Point, Size } from './geometry.types';
 
 export const sheetFormatSchema = z.enum(['app_1in', 'app_5spot', 'app_sightin', 'app_diamond']);
 export type SheetFormat = z.infer<typeof sheetFormatSchema>;
@@ -23,3 +23,27 @@ export interface FoundSheet {
 
 export type SheetReading =
   { status: 'not-found' } | { status: 'poor-photo'; cause: PoorPhotoCause } | FoundSheet;
+
+/** A colour as `#rrggbb`. */
+export type Ink = string;
+
+/** One thing printed on a sheet. Lengths are inches from the centre of the page, with y down. */
+export type SheetShape =
+  | { kind: 'polygon'; points: Point[]; ink: Ink }
+  | { kind: 'line'; from: Point; to: Point; width: number; ink: Ink }
+  | {
+      kind: 'text';
+      text: string;
+      /** On the baseline, at the start, middle or end of the text. */
+      at: Point;
+      anchor: 'start' | 'middle' | 'end';
+      /** The height of the em. */
+      size: number;
+      bold: boolean;
+      ink: Ink;
+    };
+
+/** A page of white paper and what is printed on it, first shape lowest. */
+export interface SheetDrawing extends Size {
+  shapes: SheetShape[];
+}
