@@ -12,7 +12,8 @@ module.exports = {
       modulePathIgnorePatterns: ['<rootDir>/training/\\.'],
       moduleFileExtensions: ['node.ts', 'ts', 'tsx', 'js', 'cjs', 'json', 'node'],
       moduleNameMapper: alias,
-      transform: { '\\.tsx?$': '<rootDir>/scripts/jestTransform.js' },
+      transform: { '\\.(tsx?|mjs)$': '<rootDir>/scripts/jestTransform.js' },
+      transformIgnorePatterns: ['/node_modules/.*(?<!\\.mjs)$'],
     },
     {
       // The phone's own adapters, against fakes of the native modules.

@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, PHONE } from './e2e/support/browser';
+
+export default defineConfig({
+  testDir: 'e2e',
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+});

@@ -1,0 +1,42 @@
+import { createHash } from 'node:crypto';
+import { cpSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { buildSync } from 'esbuild';
+import { dependencies } from '../package.json';
+import { expo } from './expo';
+
+const WEB_STAMP = 'dist/web.stamp';
+const WEB_SETTINGS = ['index.web.ts', 'app.json', 'metro.config.js', 'package.json', 'scripts/build.ts'];
+const NOT_WEB = /^src.(cli|server)|\.(test|node)\.ts$/;
+
+function webFingerprint(): string {
+  const sources = readdirSync('src', { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name))
+    .filter((path) => !NOT_WEB.test(path));
+  const hash = createHash('sha256').update(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+  for (const path of [...WEB_SETTINGS, ...sources.sort()]) hash.update(path).update(readFileSync(path));
+  return hash.digest('hex');
+}
+
+function buildWeb(): void {
+  const fingerprint = webFingerprint();
+  if (existsSync(WEB_STAMP) && readFileSync(WEB_STAMP, 'utf8') === fingerprint) return;
+  writeFileSync(WEB_STAMP, '');
+  cpSync('node_modules/canvaskit-wasm/bin/full/canvaskit.wasm', 'public/canvaskit.wasm');
+  cpSync('node_modules/@litertjs/core/wasm', 'public/litert', { recursive: true });
+  expo(['export', '--platform', 'web', '--output-dir', 'dist/web']);
+  writeFileSync(WEB_STAMP, fingerprint);
+}
+
+buildSync({
+  entryPoints: ['src/cli/main.ts'],
+  outfile: 'dist/cli.js',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  resolveExtensions: ['.node.ts', '.ts', '.js', '.json'],
+  external: Object.keys(dependencies),
+  logLevel: 'warning',
+});
+buildWeb();

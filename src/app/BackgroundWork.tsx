@@ -1,0 +1,8 @@
+import { useEffect } from 'react';
+import { watchNetwork } from '@/stores/networkStore';
+
+/** What goes on for as long as the app is open, whichever screen shows. */
+export function BackgroundWork(): null {
+  useEffect(() => watchNetwork(), []);
+  return null;
+}

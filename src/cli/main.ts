@@ -1,0 +1,16 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { describeError } from '@/utils/errors';
+import { version } from '../../package.json';
+import { serveCommand } from './serve';
+
+// Each command loads its heavy parts inside its action, so that the others start quickly.
+new Command('target-analysis')
+  .description('Measure shooting groups from photos.')
+  .version(version)
+  .addCommand(serveCommand)
+  .parseAsync()
+  .catch((error: unknown) => {
+    console.error(`error: ${describeError(error)}`);
+    process.exitCode = 1;
+  });

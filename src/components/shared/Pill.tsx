@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { inks, palette } from '@/theme/palette';
+import type { Tone } from '@/theme/palette';
+import { radius, space } from '@/theme/spacing';
+import { Txt } from './Txt';
+
+interface Props {
+  text: string;
+  tone: Tone;
+  /** Makes it a readout. */
+  label?: string;
+}
+
+export function Pill({ text, tone, label }: Props): ReactElement {
+  const color = inks.navy[tone];
+  return (
+    <View style={styles.readout}>
+      {!!label && (
+        <Txt look="caption" tone="muted">
+          {label}
+        </Txt>
+      )}
+      <View style={[styles.pill, { borderColor: color }]}>
+        <Txt look="label" style={{ color }}>
+          {text}
+        </Txt>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { alignItems: 'flex-start', gap: 2, flexShrink: 1 },
+  pill: {
+    maxWidth: '100%',
+    paddingHorizontal: space.s,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    backgroundColor: palette.navy,
+  },
+});

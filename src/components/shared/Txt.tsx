@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+import type { TextProps } from 'react-native';
+import { useInks } from '@/theme/ground';
+import type { Tone } from '@/theme/palette';
+import { textStyles } from '@/theme/typography';
+import type { TextLook } from '@/theme/typography';
+
+interface Props extends TextProps {
+  look?: TextLook;
+  tone?: Tone;
+  centred?: boolean;
+}
+
+export function Txt({ look = 'body', tone = 'main', centred, style, ...text }: Props): ReactElement {
+  const color = useInks()[tone];
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...text}
+      style={[textStyles[look], { color }, centred && { textAlign: 'center' }, style]}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+import { records } from './records';
+
+/** A store's `user_version` is how many of these it has had. Released ones never change: append. */
+export const MIGRATIONS: string[][] = [records];

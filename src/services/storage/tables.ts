@@ -1,0 +1,29 @@
+import type { Kysely } from 'kysely';
+import type { BaseFields } from '@/types/base.types';
+import type { RecordKind } from '@/types/record.types';
+import type { Target } from '@/types/target.types';
+
+/** The only truth. `body` is the JSON of every field that has no column. */
+export interface RecordRow extends BaseFields {
+  kind: RecordKind;
+  body: string;
+}
+
+/** Derived: one narrow row for each target that is not deleted, to filter, page and count by. */
+export interface LiveTargetRow extends Pick<
+  Target,
+  'id' | 'createdAt' | 'status' | 'sessionId' | 'firearmId' | 'ammoId' | 'shotsFired' | 'distanceYd'
+> {
+  shotAt: string;
+  photoId: string;
+}
+
+export interface Tables {
+  records: RecordRow;
+  liveTargets: LiveTargetRow;
+  /** JSON values that belong to this store and never sync. */
+  localValues: { key: string; value: string };
+}
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;

@@ -1,0 +1,7 @@
+const DISK_FULL = /disk is full|SQLITE_FULL|QuotaExceeded|ENOSPC|no space left|enough space|out of space/i;
+
+/** What went wrong, for the user. */
+export function describeError(error: unknown): string {
+  if (DISK_FULL.test(String(error))) return 'The device is out of storage. Free some space and try again.';
+  return error instanceof Error ? error.message : String(error);
+}
