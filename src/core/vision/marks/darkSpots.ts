@@ -1,0 +1,98 @@
+import { distance } from '@/core/geometry/points';
+import type { Raster } from '@/types/vision.types';
+import { measureSpot, type Spot } from './measureSpot';
+import { GREEN, NOISE_FLOOR } from './picture';
+
+/** Smaller steps place and size a square better, and cost more. */
+const SIZE_STEP = 1.3;
+/** How much lighter than its middle the surround must be. Low, since a hole can take a third of a square. */
+const LEAST_CONTRAST = 1.4;
+/** In sides: a turned square's corners reach 0.71, and the white round it reaches 1. */
+const SURROUND_RADIUS = 0.92;
+/** The search for a sheet among the spots takes cubic time. */
+const MOST_SPOTS = 40;
+const MOST_SPOTS_PER_SIZE = 120;
+
+/** Each entry is the sum of the pixels above and to the left of it, so any box costs four reads. */
+function summedAreas({ rgba, width, height }: Raster): Int32Array {
+  const stride = width + 1;
+  const sums = new Int32Array(stride * (height + 1));
+  for (let y = 1, pixel = GREEN; y <= height; y++) {
+    let row = 0;
+    for (let at = y * stride + 1, end = at + width; at < end; at++, pixel += 4) {
+      row += rgba[pixel]!;
+      sums[at] = sums[at - stride]! + row;
+    }
+  }
+  return sums;
+}
+
+/** Compares a box with eight round it. Unlike a threshold, this survives the edge of a shadow. */
+function spotsOfSize(raster: Raster, sums: Int32Array, size: number): Spot[] {
+  const { width, height, rgba } = raster;
+  const stride = width + 1;
+  const side = Math.round(size * 0.8);
+  const below = side * stride;
+  const radius = Math.round(size * SURROUND_RADIUS);
+  const slant = Math.round(size * SURROUND_RADIUS * Math.SQRT1_2);
+  // Opposite pixels come first, so that plain paper and long edges are rejected in two reads.
+  const surround = [radius, radius * width, slant * (width + 1), slant * (width - 1)].flatMap((pixels) => [
+    pixels * 4,
+    pixels * -4,
+  ]);
+  const east = radius * 4;
+  const half = side >> 1;
+  const gain = LEAST_CONTRAST / (side * side);
+  const bias = (LEAST_CONTRAST - 1) * NOISE_FLOOR;
+  const step = Math.max(2, Math.round(size / 4));
+
+  const spots: Spot[] = [];
+  for (let y = radius; y < height - radius; y += step) {
+    let corner = (y - half) * stride + radius - half;
+    let middle = (y * width + radius) * 4 + GREEN;
+    for (let x = radius; x < width - radius; x += step, corner += step, middle += step * 4) {
+      const sum = sums[corner]! - sums[corner + side]! - sums[corner + below]! + sums[corner + below + side]!;
+      const light = sum * gain + bias;
+      if (rgba[middle + east]! < light && rgba[middle - east]! < light) continue;
+
+      // One of the eight may fall on a staple, a hole or the backer.
+      let darkest = 255;
+      let next = 255;
+      for (let index = 0; index < 8 && next >= light; index++) {
+        const level = rgba[middle + surround[index]!]!;
+        if (level < darkest) {
+          next = darkest;
+          darkest = level;
+        } else if (level < next) next = level;
+      }
+      if (next < light) continue;
+      const merit = (next * 0.8 + darkest * 0.2 - sum / (side * side)) / (next + NOISE_FLOOR * 3);
+      spots.push({ x: x - half + side / 2, y: y - half + side / 2, size, merit });
+    }
+  }
+  return strongest(spots, MOST_SPOTS_PER_SIZE);
+}
+
+function strongest(spots: Spot[], most: number): Spot[] {
+  const kept: Spot[] = [];
+  for (const spot of spots.sort((a, b) => b.merit - a.merit)) {
+    if (kept.length === most) break;
+    const taken = kept.some(
+      (other) =>
+        Math.abs(other.x - spot.x) < other.size * 2 &&
+        distance(other, spot) < Math.max(other.size, spot.size),
+    );
+    if (!taken) kept.push(spot);
+  }
+  return kept;
+}
+
+/** The likeliest corner squares with sides in a range, best first. */
+export function findDarkSpots(raster: Raster, smallest: number, largest: number): Spot[] {
+  const sums = summedAreas(raster);
+  const spots: Spot[] = [];
+  for (let size = smallest; size <= largest; size *= SIZE_STEP)
+    spots.push(...spotsOfSize(raster, sums, size));
+  const measured = strongest(spots, MOST_SPOTS * 3).map((spot) => measureSpot(raster, spot));
+  return strongest(measured, MOST_SPOTS);
+}

@@ -1,0 +1,30 @@
+import { project } from '@/core/geometry/transform';
+import { CHECK_RULER_IN, CHECK_RULER_Y } from '@/core/sheets/layout';
+import type { Matrix } from '@/types/geometry.types';
+import { NOISE_FLOOR, type Sampler } from './picture';
+import { median } from './quantile';
+import type { Flip } from './readCode';
+
+const PROBES = 15;
+const ACROSS = [-0.04, -0.02, 0, 0.02, 0.04];
+const BESIDE = 0.08;
+/** The ruler's line must be this much darker, as a share, than the same place at the other end. */
+const CLEAR_LEAD = 0.04;
+
+function rulerDarkness(sample: Sampler, y: number): number {
+  return median(
+    Array.from({ length: PROBES }, (_, probe) => {
+      const x = CHECK_RULER_IN * ((probe + 0.5) / PROBES - 0.5);
+      const paper = Math.min(sample(x, y - BESIDE), sample(x, y + BESIDE));
+      return (paper - Math.min(...ACROSS.map((shift) => sample(x, y + shift)))) / (paper + NOISE_FLOOR) || 0;
+    }),
+  );
+}
+
+/** Without the code, down is the end with the check ruler or, failing that, the lower end in the photo. */
+export function guessUp(sample: Sampler, sheetToPhoto: Matrix): Flip {
+  const lead = rulerDarkness(sample, CHECK_RULER_Y) - rulerDarkness(sample, -CHECK_RULER_Y);
+  const drop = project(sheetToPhoto, { x: 0, y: 1 }).y - project(sheetToPhoto, { x: 0, y: -1 }).y;
+  const sign = (Math.abs(lead) > CLEAR_LEAD ? lead : drop) < 0 ? -1 : 1;
+  return { x: sign, y: sign };
+}

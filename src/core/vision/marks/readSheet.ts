@@ -1,0 +1,69 @@
+import { chain, invert, project, scaling } from '@/core/geometry/transform';
+import { INCHES_TO_SHEET_PX } from '@/core/sheets/layout';
+import { paperOutline, printScaleFrom } from '@/core/sheets/printScale';
+import type { Matrix } from '@/types/geometry.types';
+import { sheetFormatSchema, type SheetReading } from '@/types/sheet.types';
+import type { Photo } from '@/types/vision.types';
+import { fitEdges } from './fitEdges';
+import type { SquareFit } from './fitSquares';
+import { guessUp } from './guessUp';
+import { findPaperEdges, PAPER_REACH } from './paperEdges';
+import { photoFault } from './photoFault';
+import { closeUpOf, samplerOf, type Picture } from './picture';
+import { readCode } from './readCode';
+import { traceAims } from './traceAims';
+import type { Edge } from './traceEdges';
+
+/** Enough for the code's bars to be six pixels high. */
+const SHEET_VIEW_PX_PER_INCH = 48;
+const WHOLE_SHEET = {
+  x: -PAPER_REACH.x,
+  y: -PAPER_REACH.y,
+  width: 2 * PAPER_REACH.x,
+  height: 2 * PAPER_REACH.y,
+};
+/** On bowed paper no one transform fits everywhere, so favour the aims, where the shots are. */
+const AIM_WEIGHT = 6;
+
+/** The aims of whichever format shows most of its own. */
+function anyAims(picture: Picture, sheetToPhoto: Matrix): Edge[] {
+  return sheetFormatSchema.options
+    .map((format) => traceAims(picture, sheetToPhoto, format).flat())
+    .reduce((most, edges) => (edges.length > most.length ? edges : most));
+}
+
+/** Reads everything else from a sheet whose squares are fitted, and refuses one that is not ours. */
+export async function readSheet(photo: Photo, squares: SquareFit): Promise<SheetReading> {
+  const { sheetToPhoto } = squares;
+  const picture = await closeUpOf(photo, sheetToPhoto, WHOLE_SHEET, SHEET_VIEW_PX_PER_INCH);
+  const sample = samplerOf(picture, sheetToPhoto);
+  const code = readCode(sample);
+  if (code.kind === 'foreign') return { status: 'not-found' };
+  const word = code.kind === 'read' ? code.word : null;
+
+  // Squares and aims look the same every way up, so the flip can wait until they are fitted.
+  const aims = word ? traceAims(picture, sheetToPhoto, word.format).flat() : anyAims(picture, sheetToPhoto);
+  // Other makers print corner squares too, and theirs may be of any size.
+  if (!word && aims.length === 0) return { status: 'not-found' };
+  const cause = photoFault(squares);
+  if (cause) return { status: 'poor-photo', cause };
+
+  const inks = [
+    { edges: squares.edges, weight: 1 },
+    { edges: aims, weight: AIM_WEIGHT },
+  ];
+  const fitted = (aims.length > 0 && fitEdges(sheetToPhoto, inks)?.sheetToPhoto) || sheetToPhoto;
+  const flip = code.kind === 'read' ? code.flip : guessUp(sample, sheetToPhoto);
+  const upright = scaling(flip.x, flip.y);
+  const photoToSheet = chain(invert(fitted), upright, INCHES_TO_SHEET_PX);
+
+  const marksToPhoto = chain(upright, sheetToPhoto);
+  const edges = findPaperEdges(photo, picture, marksToPhoto);
+  return {
+    status: 'found',
+    format: word?.format ?? null,
+    photoToSheet,
+    region: paperOutline(edges).map((corner) => project(chain(marksToPhoto, photoToSheet), corner)),
+    printScale: printScaleFrom(edges, word?.paper ?? null),
+  };
+}
