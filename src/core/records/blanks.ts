@@ -1,4 +1,4 @@
-import type { Ammunition, Firearm } from '@/types/gear.types';
+import type { Ammunition, Firearm, LedgerEntry, MaintenanceTask } from '@/types/gear.types';
 import type { Session } from '@/types/session.types';
 import { baseFields } from './fields';
 
@@ -16,6 +16,7 @@ export function blankFirearm(id: string, name: string): Firearm {
     opticName: '',
     zeroDistanceYd: null,
     totalRounds: 0,
+    openingRounds: null,
     notes: '',
     click: null,
     archivedAt: null,
@@ -36,7 +37,41 @@ export function blankAmmunition(id: string, name: string): Ammunition {
     costPerBox: null,
     roundsPerBox: 20,
     currency: 'USD',
+    stockKnown: false,
+    opening: null,
+    lowStockAt: null,
+    recipe: null,
+    notes: '',
     archivedAt: null,
+  };
+}
+
+export function blankEntry(id: string, type: LedgerEntry['type'], happenedAt: string): LedgerEntry {
+  return {
+    ...baseFields(id),
+    kind: 'ledgerEntry',
+    type,
+    ammoId: null,
+    firearmId: null,
+    happenedAt,
+    rounds: 0,
+    price: null,
+    note: '',
+  };
+}
+
+export function blankTask(id: string, firearmId: string, lastDoneAt: string): MaintenanceTask {
+  return {
+    ...baseFields(id),
+    kind: 'maintenanceTask',
+    firearmId,
+    title: 'Clean',
+    intervalRounds: null,
+    intervalDays: null,
+    lastDoneAt,
+    lastDoneRoundCount: 0,
+    startRounds: 0,
+    cleaning: true,
   };
 }
 

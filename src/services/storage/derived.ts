@@ -1,8 +1,10 @@
 import type { Change } from './change';
+import { refreshCounts } from './inventory/refreshCounts';
 import { refreshLiveTargets } from './liveTargets';
 import type { Db } from './tables';
 
 /** Everything that is computed from records is refreshed here, inside the transaction that changed them. */
 export async function refreshDerived(trx: Db, changes: readonly Change[]): Promise<void> {
   await refreshLiveTargets(trx, changes);
+  await refreshCounts(trx, changes);
 }

@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 import type { BaseFields } from '@/types/base.types';
+import type { Movement } from '@/types/gear.types';
 import type { RecordKind } from '@/types/record.types';
 import type { Target } from '@/types/target.types';
 
@@ -21,6 +22,8 @@ export interface LiveTargetRow extends Pick<
 export interface Tables {
   records: RecordRow;
   liveTargets: LiveTargetRow;
+  /** Derived: one row for each ledger entry and analysed target. `price` is JSON. */
+  movements: Omit<Movement, 'price'> & { price: string | null };
   /** JSON values that belong to this store and never sync. */
   localValues: { key: string; value: string };
 }

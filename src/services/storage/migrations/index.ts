@@ -1,4 +1,5 @@
+import { movements } from './movements';
 import { records } from './records';
 
 /** A store's `user_version` is how many of these it has had. Released ones never change: append. */
-export const MIGRATIONS: string[][] = [records];
+export const MIGRATIONS: string[][] = [records, movements];

@@ -1,0 +1,53 @@
+import { NO_FIGURE, trimmed } from '@/core/measure/formatting';
+import { joinParts } from '@/core/records/names';
+import type { Session } from '@/types/session.types';
+import type { Units } from '@/types/settings.types';
+
+/** A unit that a stored value is shown and typed in: shown = (stored − zero) × factor. */
+export interface Scale {
+  unit: string;
+  decimals: number;
+  factor: number;
+  zero: number;
+}
+
+const scale = (unit: string, decimals: number, factor = 1, zero = 0): Scale => ({
+  unit,
+  decimals,
+  factor,
+  zero,
+});
+
+const IMPERIAL = { tempF: scale('°F', 1), windMph: scale('mph', 1), pressureInHg: scale('inHg', 2) };
+const METRIC = {
+  tempF: scale('°C', 1, 5 / 9, 32),
+  windMph: scale('m/s', 1, 0.44704),
+  pressureInHg: scale('hPa', 0, 33.8639),
+};
+
+export const conditionScales = ({ metric }: Units): typeof IMPERIAL => (metric ? METRIC : IMPERIAL);
+
+export const shownIn = (stored: number, { factor, zero, decimals }: Scale): string =>
+  trimmed((stored - zero) * factor, decimals);
+
+export const storedFrom = (shown: number, { factor, zero }: Scale): number => shown / factor + zero;
+
+const formatter =
+  (field: keyof typeof IMPERIAL) =>
+  (value: number | null, units: Units): string => {
+    const shown = conditionScales(units)[field];
+    return value === null ? NO_FIGURE : `${shownIn(value, shown)} ${shown.unit}`;
+  };
+
+export const formatTemperature = formatter('tempF');
+export const formatWind = formatter('windMph');
+export const formatPressure = formatter('pressureInHg');
+
+export const LIGHT_NAMES = { sun: 'Sun', overcast: 'Overcast', low: 'Low light' } as const;
+
+export const conditionsText = ({ tempF, windMph, light }: Session, units: Units): string =>
+  joinParts(
+    tempF !== null && formatTemperature(tempF, units),
+    windMph !== null && `Wind ${formatWind(windMph, units)}`,
+    light && LIGHT_NAMES[light],
+  );
