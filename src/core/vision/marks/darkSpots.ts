@@ -2,6 +2,7 @@ import { distance } from '@/core/geometry/points';
 import type { Raster } from '@/types/vision.types';
 import { measureSpot, type Spot } from './measureSpot';
 import { GREEN, NOISE_FLOOR } from './picture';
+import { stripBeside } from './stripBeside';
 
 /** Smaller steps place and size a square better, and cost more. */
 const SIZE_STEP = 1.3;
@@ -10,8 +11,11 @@ const LEAST_CONTRAST = 1.4;
 /** In sides: a turned square's corners reach 0.71, and the white round it reaches 1. */
 const SURROUND_RADIUS = 0.92;
 /** The search for a sheet among the spots takes cubic time. */
-const MOST_SPOTS = 40;
-const MOST_SPOTS_PER_SIZE = 120;
+const MOST_SPOTS = 30;
+const MOST_MEASURED = 200;
+const MOST_SPOTS_PER_SIZE = 200;
+/** A backer can hold hundreds of holes as dark as a square, but none has a code strip beside it. */
+const STRIP_BONUS = 2;
 
 /** Each entry is the sum of the pixels above and to the left of it, so any box costs four reads. */
 function summedAreas({ rgba, width, height }: Raster): Int32Array {
@@ -93,6 +97,9 @@ export function findDarkSpots(raster: Raster, smallest: number, largest: number)
   const spots: Spot[] = [];
   for (let size = smallest; size <= largest; size *= SIZE_STEP)
     spots.push(...spotsOfSize(raster, sums, size));
-  const measured = strongest(spots, MOST_SPOTS * 3).map((spot) => measureSpot(raster, spot));
+  const measured = strongest(spots, MOST_MEASURED).map((rough) => {
+    const spot = measureSpot(raster, rough);
+    return { ...spot, merit: spot.merit * (1 + STRIP_BONUS * stripBeside(raster, spot)) };
+  });
   return strongest(measured, MOST_SPOTS);
 }

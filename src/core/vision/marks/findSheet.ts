@@ -3,7 +3,7 @@ import { project } from '@/core/geometry/transform';
 import type { SheetReading } from '@/types/sheet.types';
 import type { Photo } from '@/types/vision.types';
 import { findDarkSpots } from './darkSpots';
-import { fitSquares, type SquareFit } from './fitSquares';
+import { fitSquares } from './fitSquares';
 import { overviewOf } from './picture';
 import { placementsOf, type Placement } from './placements';
 import { readSheet } from './readSheet';
@@ -23,37 +23,45 @@ const SEARCHES: Search[] = [
 ];
 /** Bounds the time spent on a cluttered photo that holds no sheet. */
 const MOST_FAILED_FITS = 6;
+/** Once a sheet is read, placements with less than this share of its merit are not worth a look. */
+const RIVAL_MERIT = 0.5;
 
-/** Every sheet whose squares fit, the most central first. */
-async function fittedSheets(photo: Photo, { longSide, smallest, largest }: Search): Promise<SquareFit[]> {
-  const overview = await overviewOf(photo, longSide);
-  const fits: SquareFit[] = [];
-  const fitted: Placement[] = [];
-  let failures = 0;
-  for (const placement of placementsOf(overview, findDarkSpots(overview.raster, smallest, largest))) {
-    // Squares of two sheets side by side can pass for a third, so one that borrows two may still be real.
-    const repeats = fitted.some(
-      ({ spots }) => placement.spots.filter((spot) => spots.includes(spot)).length > 2,
-    );
-    if (repeats) continue;
-    const fit = await fitSquares(photo, placement);
-    if (fit) {
-      fits.push(fit);
-      fitted.push(placement);
-    } else if (++failures === MOST_FAILED_FITS) break;
-  }
-  const middle = { x: photo.width / 2, y: photo.height / 2 };
-  const offCentre = (fit: SquareFit): number => distance(project(fit.sheetToPhoto, { x: 0, y: 0 }), middle);
-  return fits.sort((a, b) => offCentre(a) - offCentre(b));
+interface Sighting {
+  placement: Placement;
+  reading: SheetReading;
+  /** From the middle of the photo, in pixels. */
+  offCentre: number;
 }
 
-/** Finds one of the app's printed sheets in a photo, and how to flatten it. */
+async function sheetsIn(photo: Photo, { longSide, smallest, largest }: Search): Promise<Sighting[]> {
+  const overview = await overviewOf(photo, longSide);
+  const middle = { x: photo.width / 2, y: photo.height / 2 };
+  const sheets: Sighting[] = [];
+  let failures = 0;
+  for (const placement of placementsOf(overview, findDarkSpots(overview.raster, smallest, largest))) {
+    if (failures === MOST_FAILED_FITS || placement.merit < RIVAL_MERIT * (sheets[0]?.placement.merit ?? 0))
+      break;
+    const taken = sheets.flatMap((sheet) => sheet.placement.spots);
+    if (placement.spots.some((spot) => taken.includes(spot))) continue;
+
+    const squares = await fitSquares(photo, placement);
+    const reading = squares && (await readSheet(photo, squares));
+    if (!squares || !reading) failures++;
+    else
+      sheets.push({
+        placement,
+        reading,
+        offCentre: distance(project(squares.sheetToPhoto, { x: 0, y: 0 }), middle),
+      });
+  }
+  return sheets;
+}
+
+/** Finds one of the app's printed sheets in a photo, and how to flatten it. Of several, the most central. */
 export async function findSheet(photo: Photo): Promise<SheetReading> {
   for (const search of SEARCHES) {
-    for (const fit of await fittedSheets(photo, search)) {
-      const reading = await readSheet(photo, fit);
-      if (reading.status !== 'not-found') return reading;
-    }
+    const [central] = (await sheetsIn(photo, search)).sort((a, b) => a.offCentre - b.offCentre);
+    if (central) return central.reading;
   }
   return { status: 'not-found' };
 }

@@ -40,9 +40,12 @@ function soundSquares(traced: Edge[][][], fit: EdgeFit, tracing: Tracing, tolera
     const sound = sides.map((side) =>
       side.filter((edge) => Math.abs(missOf(edge, photoToSheet) - fit.spreads[0]!) < tolerance),
     );
-    const enough =
-      sound.flat().length >= tracing.probesPerSide * 2 && sound.filter((side) => side.length > 1).length >= 3;
-    return enough ? [sound.flat()] : [];
+    const edges = sound.flat();
+    // A round hole can match the middles of the sides or their ends, but not both.
+    const ends = edges.filter(({ outward }) => outward > 0.7).length;
+    const middles = edges.filter(({ outward }) => outward < 0.3).length;
+    const square = ends >= 3 && middles >= 3 && sound.filter((side) => side.length > 1).length >= 3;
+    return square && edges.length >= tracing.probesPerSide * 2 ? [edges] : [];
   });
 }
 

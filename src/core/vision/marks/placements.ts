@@ -31,7 +31,7 @@ const SHARPEST_CORNER = 0.65;
 /** Perspective moves the fourth square from the parallelogram's corner by up to this share of a diagonal. */
 const FOURTH_REACH = 0.4;
 /** The share of samples in and round a square that must have the right tone. */
-const LEAST_MATCH = 0.75;
+const LEAST_MATCH = 0.68;
 const MOST_SHAPES = 60;
 
 const BOX = [-1, 0, 1].flatMap((x) => [-1, 0, 1].flatMap((y) => (x || y ? [{ x, y }] : [])));

@@ -15,7 +15,7 @@ import { quantile } from './quantile';
 export type Flip = Point;
 
 export type CodeReading =
-  | { kind: 'read'; word: Codeword; flip: Flip }
+  | { kind: 'read'; word: Codeword; flip: Flip; bothStrips: boolean }
   /** Clean bars that spell no word of this release, such as those of a later layout. */
   | { kind: 'foreign' }
   | { kind: 'unreadable' };
@@ -34,6 +34,7 @@ const CLEAR_SHARE = 0.3;
 /** Scores are right cells less wrong ones. Chance bars reach either about once in a thousand sheets. */
 const ONE_STRIP_SCORE = 17;
 const TWO_STRIP_SCORE = 27;
+const SECOND_STRIP_SCORE = 12;
 const LEAD_OVER_NEXT = 7;
 /** Between them, the strips of a foreign code have this many clear cells. */
 const FOREIGN_CELLS = 38;
@@ -83,6 +84,7 @@ export function readCode(sample: Sampler): CodeReading {
         word,
         flip,
         strongest: Math.max(...scores),
+        weakest: Math.min(...scores),
         total: scores.reduce((sum, score) => sum + Math.max(0, score), 0),
       };
     }),
@@ -90,7 +92,12 @@ export function readCode(sample: Sampler): CodeReading {
 
   const strong = best!.strongest >= ONE_STRIP_SCORE || best!.total >= TWO_STRIP_SCORE;
   if (strong && best!.total - next!.total >= LEAD_OVER_NEXT)
-    return { kind: 'read', word: best!.word, flip: best!.flip };
+    return {
+      kind: 'read',
+      word: best!.word,
+      flip: best!.flip,
+      bothStrips: best!.weakest >= SECOND_STRIP_SCORE,
+    };
   const clearCells = seen.flatMap(({ cells }) => cells).filter(Boolean).length;
   return { kind: clearCells >= FOREIGN_CELLS ? 'foreign' : 'unreadable' };
 }

@@ -32,19 +32,20 @@ function anyAims(picture: Picture, sheetToPhoto: Matrix): Edge[] {
     .reduce((most, edges) => (edges.length > most.length ? edges : most));
 }
 
-/** Reads everything else from a sheet whose squares are fitted, and refuses one that is not ours. */
-export async function readSheet(photo: Photo, squares: SquareFit): Promise<SheetReading> {
+/** Reads everything else from a sheet whose squares are fitted. Null when it is not ours after all. */
+export async function readSheet(photo: Photo, squares: SquareFit): Promise<SheetReading | null> {
   const { sheetToPhoto } = squares;
   const picture = await closeUpOf(photo, sheetToPhoto, WHOLE_SHEET, SHEET_VIEW_PX_PER_INCH);
   const sample = samplerOf(picture, sheetToPhoto);
   const code = readCode(sample);
-  if (code.kind === 'foreign') return { status: 'not-found' };
+  if (code.kind === 'foreign') return null;
   const word = code.kind === 'read' ? code.word : null;
 
   // Squares and aims look the same every way up, so the flip can wait until they are fitted.
   const aims = word ? traceAims(picture, sheetToPhoto, word.format).flat() : anyAims(picture, sheetToPhoto);
-  // Other makers print corner squares too, and theirs may be of any size.
-  if (!word && aims.length === 0) return { status: 'not-found' };
+  // Squares alone prove nothing, since other makers print them too. Nor does one strip, which would still read
+  // between two real squares if a hole had been taken for the third.
+  if (aims.length === 0 && !(code.kind === 'read' && code.bothStrips)) return null;
   const cause = photoFault(squares);
   if (cause) return { status: 'poor-photo', cause };
 

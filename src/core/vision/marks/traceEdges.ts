@@ -9,6 +9,8 @@ export interface Edge {
   /** Out of the ink. */
   normal: Point;
   offset: number;
+  /** 0 in the middle of its side and 1 at a corner. */
+  outward: number;
   /** The edge's blur as a standard deviation, in inches. */
   blur: number;
   paperLevel: number;
@@ -100,7 +102,7 @@ export function traceEdges(
       if (!found) continue;
       const { shift, blur, paperLevel } = found;
       const inPhoto = project(sheetToPhoto, { x: at.x + normal.x * shift, y: at.y + normal.y * shift });
-      edges.push({ inPhoto, normal, offset, blur, paperLevel });
+      edges.push({ inPhoto, normal, offset, outward: Math.abs(2 * along - 1), blur, paperLevel });
     }
     return edges;
   });
