@@ -90,3 +90,10 @@ export const calibreOf = (text: string): Calibre | null => BY_SPELLING.get(spell
 export const calibreKey = (text: string): string => calibreOf(text)?.name ?? spelling(text);
 
 export const bulletDiameterOf = (text: string): number | null => calibreOf(text)?.bulletDiameterIn ?? null;
+
+/** Cartridges that begin as the text does. */
+export function calibresLike(text: string): string[] {
+  const start = spelling(text);
+  const like = [...BY_SPELLING].filter(([spelt]) => start && spelt.startsWith(start));
+  return [...new Set(like.map(([, { name }]) => name))];
+}

@@ -1,5 +1,5 @@
 import { shotAt } from '@/core/records/fields';
-import type { Ammunition, LedgerEntry, Movement, Opening } from '@/types/gear.types';
+import type { Ammunition, Gear, LedgerEntry, Movement, Opening } from '@/types/gear.types';
 import type { Target } from '@/types/target.types';
 import { boxPrice } from './costPerRound';
 
@@ -43,3 +43,7 @@ export function withMovement(history: readonly Movement[], movement: Movement): 
 
 export const openingOf = (ammo: Ammunition): Opening =>
   ammo.opening ?? { rounds: ammo.quantityOnHand || null, price: boxPrice(ammo) };
+
+/** The field by which a target or an entry points at this gear. */
+export const linkTo = ({ kind }: Pick<Gear, 'kind'>): 'firearmId' | 'ammoId' =>
+  kind === 'firearm' ? 'firearmId' : 'ammoId';

@@ -1,22 +1,8 @@
-import { NO_FIGURE, trimmed } from '@/core/measure/formatting';
+import { scale, withUnit } from '@/core/input/scales';
+import { NO_FIGURE } from '@/core/measure/formatting';
 import { joinParts } from '@/core/records/names';
 import type { Session } from '@/types/session.types';
 import type { Units } from '@/types/settings.types';
-
-/** A unit that a stored value is shown and typed in: shown = (stored − zero) × factor. */
-export interface Scale {
-  unit: string;
-  decimals: number;
-  factor: number;
-  zero: number;
-}
-
-const scale = (unit: string, decimals: number, factor = 1, zero = 0): Scale => ({
-  unit,
-  decimals,
-  factor,
-  zero,
-});
 
 const IMPERIAL = { tempF: scale('°F', 1), windMph: scale('mph', 1), pressureInHg: scale('inHg', 2) };
 const METRIC = {
@@ -27,17 +13,10 @@ const METRIC = {
 
 export const conditionScales = ({ metric }: Units): typeof IMPERIAL => (metric ? METRIC : IMPERIAL);
 
-export const shownIn = (stored: number, { factor, zero, decimals }: Scale): string =>
-  trimmed((stored - zero) * factor, decimals);
-
-export const storedFrom = (shown: number, { factor, zero }: Scale): number => shown / factor + zero;
-
 const formatter =
   (field: keyof typeof IMPERIAL) =>
-  (value: number | null, units: Units): string => {
-    const shown = conditionScales(units)[field];
-    return value === null ? NO_FIGURE : `${shownIn(value, shown)} ${shown.unit}`;
-  };
+  (value: number | null, units: Units): string =>
+    withUnit(value, conditionScales(units)[field]) ?? NO_FIGURE;
 
 export const formatTemperature = formatter('tempF');
 export const formatWind = formatter('windMph');
