@@ -1,4 +1,4 @@
-import { distance } from '@/core/geometry/points';
+import type { Size } from '@/types/geometry.types';
 import type { Raster } from '@/types/vision.types';
 import { measureSpot, type Spot } from './measureSpot';
 import { GREEN, NOISE_FLOOR } from './picture';
@@ -10,10 +10,10 @@ const SIZE_STEP = 1.3;
 const LEAST_CONTRAST = 1.4;
 /** In sides: a turned square's corners reach 0.71, and the white round it reaches 1. */
 const SURROUND_RADIUS = 0.92;
-/** The search for a sheet among the spots takes cubic time. */
+/** Each stage costs more per spot than the one before, and the search for a sheet among them is cubic. */
+const MOST_FOLLOWED = 400;
+const MOST_MEASURED = 80;
 const MOST_SPOTS = 30;
-const MOST_MEASURED = 200;
-const MOST_SPOTS_PER_SIZE = 200;
 /** A backer can hold hundreds of holes as dark as a square, but none has a code strip beside it. */
 const STRIP_BONUS = 2;
 
@@ -70,23 +70,26 @@ function spotsOfSize(raster: Raster, sums: Int32Array, size: number): Spot[] {
         } else if (level < next) next = level;
       }
       if (next < light) continue;
-      const merit = (next * 0.8 + darkest * 0.2 - sum / (side * side)) / (next + NOISE_FLOOR * 3);
+      // Mostly the difference rather than the ratio: grey toner on white beats a black hole in cardboard.
+      const merit = (next * 0.8 + darkest * 0.2 - sum / (side * side)) / (next + 255);
       spots.push({ x: x - half + side / 2, y: y - half + side / 2, size, merit });
     }
   }
-  return strongest(spots, MOST_SPOTS_PER_SIZE);
+  return spots;
 }
 
-function strongest(spots: Spot[], most: number): Spot[] {
+/** The best spots, leaving out any whose middle lies on a better one. */
+function strongest({ width, height }: Size, spots: Spot[], most: number): Spot[] {
+  const covered = new Uint8Array(width * height);
   const kept: Spot[] = [];
   for (const spot of spots.sort((a, b) => b.merit - a.merit)) {
-    if (kept.length === most) break;
-    const taken = kept.some(
-      (other) =>
-        Math.abs(other.x - spot.x) < other.size * 2 &&
-        distance(other, spot) < Math.max(other.size, spot.size),
-    );
-    if (!taken) kept.push(spot);
+    if (covered[(spot.y | 0) * width + (spot.x | 0)]) continue;
+    if (kept.push(spot) === most) break;
+    const reach = spot.size * 0.8;
+    const left = Math.max(0, spot.x - reach) | 0;
+    const right = Math.min(width, spot.x + reach + 1) | 0;
+    for (let y = Math.max(0, spot.y - reach) | 0; y < spot.y + reach; y++)
+      covered.fill(1, y * width + left, y * width + right);
   }
   return kept;
 }
@@ -94,12 +97,13 @@ function strongest(spots: Spot[], most: number): Spot[] {
 /** The likeliest corner squares with sides in a range, best first. */
 export function findDarkSpots(raster: Raster, smallest: number, largest: number): Spot[] {
   const sums = summedAreas(raster);
-  const spots: Spot[] = [];
-  for (let size = smallest; size <= largest; size *= SIZE_STEP)
-    spots.push(...spotsOfSize(raster, sums, size));
-  const measured = strongest(spots, MOST_MEASURED).map((rough) => {
-    const spot = measureSpot(raster, rough);
-    return { ...spot, merit: spot.merit * (1 + STRIP_BONUS * stripBeside(raster, spot)) };
-  });
-  return strongest(measured, MOST_SPOTS);
+  const sizes: number[] = [];
+  for (let size = smallest; size <= largest; size *= SIZE_STEP) sizes.push(size);
+  const dark = sizes.flatMap((size) => spotsOfSize(raster, sums, size));
+  const followed = strongest(raster, dark, MOST_FOLLOWED).map((spot) => ({
+    ...spot,
+    merit: spot.merit * (1 + STRIP_BONUS * stripBeside(raster, spot)),
+  }));
+  const measured = strongest(raster, followed, MOST_MEASURED).map((spot) => measureSpot(raster, spot));
+  return strongest(raster, measured, MOST_SPOTS);
 }

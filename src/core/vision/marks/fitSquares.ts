@@ -6,12 +6,11 @@ import { fitEdges, type EdgeFit } from './fitEdges';
 import { closeUpOf, type Picture } from './picture';
 import type { Placement } from './placements';
 import { median } from './quantile';
-import { missOf, traceEdges, type Edge, type Tracing } from './traceEdges';
+import { facing, missOf, traceEdges, type Edge, type Tracing } from './traceEdges';
 
 /** A sheet placed by the edges of three or four squares. It may be upside down or mirrored. */
 export interface SquareFit {
   sheetToPhoto: Matrix;
-  squareCount: number;
   edges: Edge[];
 }
 
@@ -27,6 +26,8 @@ const ON_LINE = 0.03;
 const MOST_TYPICAL_MISS = 0.014;
 /** Squares this much too large or small for their spacing are someone else's. Blur is allowed for on top. */
 const MOST_SPREAD = 0.02;
+/** Taking the sheet's top for its side makes the squares oblong by 0.067 in at each edge. */
+const MOST_OBLONG = 0.025;
 
 interface Square {
   centre: Point;
@@ -79,8 +80,13 @@ export async function fitSquares(photo: Photo, placement: Placement): Promise<Sq
   const photoToSheet = invert(fit.sheetToPhoto);
   const spread = fit.spreads[0]!;
   const typicalMiss = median(edges.map((edge) => Math.abs(missOf(edge, photoToSheet) - spread)));
+  const missAlong = (axis: 'x' | 'y'): number =>
+    median(facing(near.flat(), axis).map((edge) => missOf(edge, photoToSheet)));
   const blur = median(edges.map((edge) => edge.blur));
-  if (sound.length < 3 || typicalMiss > MOST_TYPICAL_MISS || Math.abs(spread) > MOST_SPREAD + blur / 2)
-    return null;
-  return { sheetToPhoto: fit.sheetToPhoto, squareCount: sound.length, edges };
+  const good =
+    sound.length >= 3 &&
+    typicalMiss < MOST_TYPICAL_MISS &&
+    Math.abs(spread) < MOST_SPREAD + blur / 2 &&
+    Math.abs(missAlong('x') - missAlong('y')) < MOST_OBLONG;
+  return good ? { sheetToPhoto: fit.sheetToPhoto, edges } : null;
 }

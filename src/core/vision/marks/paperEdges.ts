@@ -1,5 +1,5 @@
 import { leastSquares } from '@/core/geometry/leastSquares';
-import type { PaperEdge, PaperEdges } from '@/core/sheets/printScale';
+import type { PaperEdge, PaperEdges } from '@/core/sheets/measurePaper';
 import type { Matrix, Point, Size } from '@/types/geometry.types';
 import { isInPhoto, NOISE_FLOOR, samplerOf, type Picture, type Sampler } from './picture';
 
@@ -19,6 +19,7 @@ const ON_LINE = 0.035;
 /** Printers feed paper up to a degree askew, and bowed paper adds to that. */
 const MOST_SLOPE = 0.035;
 const LEAST_PROBES_ON_LINE = 7;
+const MOST_LINES = 3;
 const RED = 0;
 const BLUE = 2;
 
@@ -51,9 +52,9 @@ function stepsAlong(levels: number[][], start: number): number[] {
   return steps;
 }
 
-/** The innermost straight line through steps of most probes. Points are (along the edge, out from the middle). */
-function innermostLine(probes: Point[][]): PaperEdge | null {
-  let best: { points: Point[]; reach: number } | null = null;
+/** The straight lines through steps of most probes, innermost first. Points are (along, out from the middle). */
+function linesThrough(probes: Point[][]): PaperEdge[] {
+  const lines: { points: Point[]; reach: number }[] = [];
   for (let first = 0; first < PROBES / 2; first++) {
     for (const a of probes[first]!) {
       for (const b of probes[first + PROBES / 2]!) {
@@ -64,21 +65,26 @@ function innermostLine(probes: Point[][]): PaperEdge | null {
           (steps) => steps.find(({ x, y }) => Math.abs(reach + slope * x - y) < ON_LINE) ?? [],
         );
         if (points.length < LEAST_PROBES_ON_LINE) continue;
-        const sameLine = best && Math.abs(reach - best.reach) < 2 * ON_LINE;
-        if (!best || (sameLine ? points.length > best.points.length : reach < best.reach))
-          best = { points, reach };
+        const same = lines.find((line) => Math.abs(reach - line.reach) < 2 * ON_LINE);
+        if (!same) lines.push({ points, reach });
+        else if (points.length > same.points.length) same.points = points;
       }
     }
   }
-  const line = best && leastSquares(best.points.map(({ x, y }) => [1, x, y]));
-  return line && { reach: line[0]!, slope: line[1]! };
+  return lines
+    .sort((a, b) => a.reach - b.reach)
+    .slice(0, MOST_LINES)
+    .map(({ points }) => {
+      const [reach, slope] = leastSquares(points.map(({ x, y }) => [1, x, y]))!;
+      return { reach: reach!, slope: slope! };
+    });
 }
 
-/** Looks outwards from the print for the four edges of the paper. */
+/** Looks outwards from the print for lines that could be the paper's edges. */
 export function findPaperEdges(photo: Size, picture: Picture, sheetToPhoto: Matrix): PaperEdges {
   // Red and blue between them tell white paper from cardboard, wood and grass, and yellow paper from white.
   const channels: Sampler[] = [BLUE, RED].map((channel) => samplerOf(picture, sheetToPhoto, channel));
-  const edge = (axis: 'x' | 'y', sign: number): PaperEdge | null => {
+  const edge = (axis: 'x' | 'y', sign: number): PaperEdge[] => {
     const width = PROBED_REACH[axis === 'x' ? 'y' : 'x'];
     const start = PRINT_REACH[axis] - HOLD * STEP;
     const probes = Array.from({ length: PROBES }, (_, probe) => {
@@ -95,7 +101,7 @@ export function findPaperEdges(photo: Size, picture: Picture, sheetToPhoto: Matr
         .filter((out) => isInPhoto(photo, sheetToPhoto, at(out + 2 * STEP)))
         .map((out) => ({ x: along, y: out }));
     });
-    return innermostLine(probes);
+    return linesThrough(probes);
   };
   return { left: edge('x', -1), right: edge('x', 1), top: edge('y', -1), bottom: edge('y', 1) };
 }

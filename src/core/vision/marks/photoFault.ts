@@ -4,6 +4,7 @@ import type { Matrix } from '@/types/geometry.types';
 import type { PoorPhotoCause } from '@/types/sheet.types';
 import type { SquareFit } from './fitSquares';
 import { median, quantile } from './quantile';
+import { facing } from './traceEdges';
 
 /** Of 255. Under this, paper is too near the sensor's noise for a grey hole to show. */
 const DARKEST_PAPER = 36;
@@ -28,7 +29,6 @@ export function photoFault({ sheetToPhoto, edges }: SquareFit): PoorPhotoCause |
   if (quantile(paperLevels, 0.75) < DARKEST_PAPER) return 'dark';
   if (tiltOf(sheetToPhoto) > STEEPEST_TILT) return 'steep';
   // Camera shake blurs one direction only.
-  const blurAlong = (axis: 'x' | 'y'): number =>
-    median(edges.filter(({ normal }) => Math.abs(normal[axis]) > 0.5).map((edge) => edge.blur));
+  const blurAlong = (axis: 'x' | 'y'): number => median(facing(edges, axis).map((edge) => edge.blur));
   return Math.max(blurAlong('x'), blurAlong('y')) > MOST_BLUR ? 'blurred' : null;
 }

@@ -30,8 +30,12 @@ const SIZE_TOLERANCE = 1.4;
 const SHARPEST_CORNER = 0.65;
 /** Perspective moves the fourth square from the parallelogram's corner by up to this share of a diagonal. */
 const FOURTH_REACH = 0.4;
+/** The true power is 2/3. Less is used, because the sizes are rough. */
+const DEPTH_PER_SIZE = 0.45;
 /** The share of samples in and round a square that must have the right tone. */
 const LEAST_MATCH = 0.68;
+/** Small, so that three squares come before the same three with a hole for a fourth. */
+const FOURTH_BONUS = 1.15;
 const MOST_SHAPES = 60;
 
 const BOX = [-1, 0, 1].flatMap((x) => [-1, 0, 1].flatMap((y) => (x || y ? [{ x, y }] : [])));
@@ -47,7 +51,7 @@ function squareMatch(sample: Sampler, centre: Point): number {
   return right / (2 * BOX.length);
 }
 
-/** The share of the better strip's length that has ink across it. This tells the sheet's top from its side. */
+/** The share of the strips' length that has ink across it. This tells the sheet's top from its side. */
 function stripMatch(sample: Sampler): number {
   const inked = STRIPS.map((strip) => {
     let count = 0;
@@ -57,9 +61,9 @@ function stripMatch(sample: Sampler): number {
       const paper = Math.min(levels[0]!, levels[5]!);
       if (paper + NOISE_FLOOR > 1.3 * (Math.min(...levels) + NOISE_FLOOR)) count++;
     }
-    return count / (CODE_CELLS / 2);
+    return count / CODE_CELLS;
   });
-  return Math.max(...inked);
+  return inked[0]! + inked[1]!;
 }
 
 const cross = (a: Point, b: Point): number => a.x * b.y - a.y * b.x;
@@ -82,7 +86,8 @@ function shapeOf(spots: Spot[], area: number): Shape | null {
   const errors = spots.map(({ size }) => Math.log(size / expected));
   const misfit = Math.abs(errors.reduce((sum, error) => sum + error, 0) / spots.length);
   if (misfit > Math.log(SIZE_TOLERANCE)) return null;
-  return { spots, merit: spots.reduce((sum, { merit }) => sum + merit, 0) * (1 - misfit) };
+  const merit = spots.reduce((sum, spot) => sum + spot.merit, 0) / spots.length;
+  return { spots, merit: merit * (1 - misfit) * (spots.length === 4 ? FOURTH_BONUS : 1) };
 }
 
 /** Triples and quadruples of spots that could be one sheet's squares, best first. */
@@ -120,16 +125,21 @@ function shapesAmong(spots: Spot[]): Shape[] {
   );
 }
 
+/** Where perspective puts the square opposite `corner`, judging each square's depth by its size. */
+function fourthCorner(corner: Spot, next: Spot, last: Spot): Point {
+  const depth = ({ size }: Spot): number => (corner.size / size) ** DEPTH_PER_SIZE;
+  const [a, b] = [depth(next), depth(last)];
+  return {
+    x: (a * next.x + b * last.x - corner.x) / (a + b - 1),
+    y: (a * next.y + b * last.y - corner.y) / (a + b - 1),
+  };
+}
+
 function place(overview: Picture, { spots, merit }: Shape, firstSquare: number): Placement | null {
   const square = (offset: number): Point => SQUARE_CENTRES[(firstSquare + offset) % 4]!;
   const [corner, next, last] = spots as [Spot, Spot, Spot];
-  const parallelogram = [
-    corner,
-    next,
-    { x: next.x + last.x - corner.x, y: next.y + last.y - corner.y },
-    last,
-  ];
-  const toOverview = fitHomography([0, 1, 2, 3].map(square), spots.length === 4 ? spots : parallelogram);
+  const outline = spots.length === 4 ? spots : [corner, next, fourthCorner(corner, next, last), last];
+  const toOverview = fitHomography([0, 1, 2, 3].map(square), outline);
   if (!toOverview) return null;
 
   const sheetToPhoto = chain(toOverview, invert(overview.photoToRaster));
@@ -141,7 +151,7 @@ function place(overview: Picture, { spots, merit }: Shape, firstSquare: number):
     if (share < LEAST_MATCH) return null;
     match *= share;
   }
-  return { sheetToPhoto, spots, squares, merit: merit * match * (1 + stripMatch(sample)) };
+  return { sheetToPhoto, spots, squares, merit: merit * match * (1 + 2 * stripMatch(sample)) };
 }
 
 /** Ways in which a sheet could lie on the spots, best first. */

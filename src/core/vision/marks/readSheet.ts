@@ -1,6 +1,6 @@
 import { chain, invert, project, scaling } from '@/core/geometry/transform';
 import { INCHES_TO_SHEET_PX } from '@/core/sheets/layout';
-import { paperOutline, printScaleFrom } from '@/core/sheets/printScale';
+import { measurePaper } from '@/core/sheets/measurePaper';
 import type { Matrix } from '@/types/geometry.types';
 import { sheetFormatSchema, type SheetReading } from '@/types/sheet.types';
 import type { Photo } from '@/types/vision.types';
@@ -59,12 +59,10 @@ export async function readSheet(photo: Photo, squares: SquareFit): Promise<Sheet
   const photoToSheet = chain(invert(fitted), upright, INCHES_TO_SHEET_PX);
 
   const marksToPhoto = chain(upright, sheetToPhoto);
-  const edges = findPaperEdges(photo, picture, marksToPhoto);
-  return {
-    status: 'found',
-    format: word?.format ?? null,
-    photoToSheet,
-    region: paperOutline(edges).map((corner) => project(chain(marksToPhoto, photoToSheet), corner)),
-    printScale: printScaleFrom(edges, word?.paper ?? null),
-  };
+  const { outline, printScale } = measurePaper(
+    findPaperEdges(photo, picture, marksToPhoto),
+    word?.paper ?? null,
+  );
+  const region = outline.map((corner) => project(chain(marksToPhoto, photoToSheet), corner));
+  return { status: 'found', format: word?.format ?? null, photoToSheet, region, printScale };
 }

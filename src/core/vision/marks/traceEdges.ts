@@ -113,3 +113,7 @@ export function missOf({ inPhoto, normal, offset }: Edge, photoToSheet: Matrix):
   const { x, y } = project(photoToSheet, inPhoto);
   return normal.x * x + normal.y * y - offset;
 }
+
+/** The edges that are crossed by moving along an axis. */
+export const facing = (edges: Edge[], axis: 'x' | 'y'): Edge[] =>
+  edges.filter(({ normal }) => Math.abs(normal[axis]) > 0.5);

@@ -10,8 +10,17 @@ export interface PaperEdge {
   slope: number;
 }
 
-/** Null where an edge does not show. */
-export type PaperEdges = Record<'left' | 'right' | 'top' | 'bottom', PaperEdge | null>;
+/** For each side, the lines that could be its edge, innermost first. Tape and shadows make lines too. */
+export type PaperEdges = Record<'left' | 'right' | 'top' | 'bottom', PaperEdge[]>;
+
+type Sides = [left: PaperEdge, right: PaperEdge, top: PaperEdge, bottom: PaperEdge];
+
+export interface MeasuredPaper {
+  /** Clockwise from the top left, in printed inches. */
+  outline: Point[];
+  /** Null unless the edges form a whole Letter or A4 sheet. */
+  printScale: number | null;
+}
 
 /**
  * Cutting or folding a sheet makes the print look larger on it, so no scale above 100% is believed.
@@ -25,15 +34,7 @@ const MOST_OFF_CENTRE = 0.2;
 /** The printer's own accuracy. Nearer to 100% than this, a print is taken as true size. */
 const TRUE_SIZE_TOLERANCE = 0.005;
 
-/**
- * The size at which a sheet was printed, from the size of the Letter or A4 paper round it. `madeFor` is the
- * paper that the PDF was made for, if known. Null unless the edges form a whole sheet.
- */
-export function printScaleFrom(
-  { left, right, top, bottom }: PaperEdges,
-  madeFor: Paper | null,
-): number | null {
-  if (!left || !right || !top || !bottom) return null;
+function printScaleOf([left, right, top, bottom]: Sides, madeFor: Paper | null): number | null {
   const width = left.reach + right.reach;
   const height = top.reach + bottom.reach;
 
@@ -56,22 +57,43 @@ export function printScaleFrom(
 /** Keeps the shadow under the paper's edge out of the search for holes. */
 const EDGE_INSET = 0.06;
 
-/** The paper's corners, clockwise from the top left. Where an edge does not show, the least that it can be. */
-export function paperOutline(edges: PaperEdges): Point[] {
-  const narrowest = { reach: PAPER_SIZES.a4.width / 2, slope: 0 };
-  const shortest = { reach: PAPER_SIZES.letter.height / 2, slope: 0 };
-  const corner = (side: PaperEdge | null, signX: number, end: PaperEdge | null, signY: number): Point => {
-    const [upright, level] = [side ?? narrowest, end ?? shortest];
-    return {
-      x: signX * (upright.reach + upright.slope * signY * level.reach - EDGE_INSET),
-      y: signY * (level.reach + level.slope * signX * upright.reach - EDGE_INSET),
-    };
-  };
-  const { left, right, top, bottom } = edges;
+function outlineOf([left, right, top, bottom]: Sides): Point[] {
+  const corner = (side: PaperEdge, signX: number, end: PaperEdge, signY: number): Point => ({
+    x: signX * (side.reach + side.slope * signY * end.reach - EDGE_INSET),
+    y: signY * (end.reach + end.slope * signX * side.reach - EDGE_INSET),
+  });
   return [
     corner(left, -1, top, -1),
     corner(right, 1, top, -1),
     corner(right, 1, bottom, 1),
     corner(left, -1, bottom, 1),
   ];
+}
+
+/** Where the paper ends and the size at which it was printed. `madeFor` is the PDF's paper, if known. */
+export function measurePaper(edges: PaperEdges, madeFor: Paper | null): MeasuredPaper {
+  const choices = edges.left.flatMap((left) =>
+    edges.right.flatMap((right) =>
+      edges.top.flatMap((top) => edges.bottom.map((bottom): Sides => [left, right, top, bottom])),
+    ),
+  );
+  for (const sides of choices) {
+    const printScale = printScaleOf(sides, madeFor);
+    if (printScale) return { outline: outlineOf(sides), printScale };
+  }
+
+  // Without a whole sheet to go by, keep within what either paper would cover.
+  const within = ([line]: PaperEdge[], reach: number): PaperEdge =>
+    line && line.reach < reach ? line : { reach, slope: 0 };
+  const [across, down] = [PAPER_SIZES.a4.width / 2, PAPER_SIZES.letter.height / 2];
+  const { left, right, top, bottom } = edges;
+  return {
+    outline: outlineOf([
+      within(left, across),
+      within(right, across),
+      within(top, down),
+      within(bottom, down),
+    ]),
+    printScale: null,
+  };
 }
