@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/shared/Screen';
+import { TargetBrowser } from '@/components/targets/TargetBrowser';
 
 export function TargetsScreen(): ReactElement {
-  return <Screen tab title="Targets" />;
+  return <TargetBrowser tab title="Targets" />;
 }

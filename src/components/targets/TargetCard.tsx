@@ -15,6 +15,8 @@ interface Props extends Pick<CardProps, 'onPress' | 'onLongPress' | 'checked'> {
   target: Target;
   /** From `useGearNames`. */
   gear: string;
+  /** Its session's day, where that is known. */
+  day?: string;
   trailing?: ReactNode;
 }
 
@@ -24,7 +26,7 @@ function headline({ status, metrics, distanceYd }: Target, units: Units): string
   return joinParts(...readings(metrics.groupIn, distanceYd, { ...units, mils: false }));
 }
 
-export function TargetCard({ target, gear, ...card }: Props): ReactElement {
+export function TargetCard({ target, gear, day = shotAt(target), ...card }: Props): ReactElement {
   const units = useUnits();
   const status = statusOf(target);
   const { shotsFired, distanceYd, distanceUnit } = target;
@@ -37,7 +39,7 @@ export function TargetCard({ target, gear, ...card }: Props): ReactElement {
       testID="target"
       leading={<TargetThumbnail photoId={photoIdOf(target)} />}
       title={headline(target, units)}
-      detail={joinParts(shooting, formatDay(shotAt(target)))}
+      detail={joinParts(shooting, formatDay(day))}
       accent={gear}
       badges={status && <Pill tone="caution" text={status} />}
     />

@@ -3,6 +3,7 @@ import type { BaseFields } from '@/types/base.types';
 import type { Movement } from '@/types/gear.types';
 import type { RecordKind } from '@/types/record.types';
 import type { Target } from '@/types/target.types';
+import type { HistoryTables } from './history/historyTables';
 
 /** The only truth. `body` is the JSON of every field that has no column. */
 export interface RecordRow extends BaseFields {
@@ -19,7 +20,7 @@ export interface LiveTargetRow extends Pick<
   photoId: string;
 }
 
-export interface Tables {
+export interface Tables extends HistoryTables {
   records: RecordRow;
   liveTargets: LiveTargetRow;
   /** Derived: one row for each ledger entry and analysed target. `price` is JSON. */

@@ -1,7 +1,7 @@
-import type { TargetFilter } from '../target.types';
+import type { HistoryFilter } from '../history.types';
 
 export type CompareRoutes = {
-  /** The list of targets, held to one record. `compareWith` starts a selection with that target in it. */
-  TargetList: { title: string; filter: TargetFilter; compareWith?: string };
+  /** The list of targets, held to a filter. `compareWith` starts a selection with that target in it. */
+  TargetList: { title: string; filter: HistoryFilter; compareWith?: string };
   CompareTargets: { targetIds: string[] };
 };

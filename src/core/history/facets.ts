@@ -1,0 +1,49 @@
+import { formatDistance } from '@/core/measure/formatting';
+import { ammunitionName, joinParts } from '@/core/records/names';
+import type { Catalog, Condition, Facet, Facets } from '@/types/history.types';
+import type { Units } from '@/types/settings.types';
+import { BANDINGS, bandLabels, CONDITIONS } from './bands';
+
+type FacetValue = Facets[Facet];
+
+export const FACETS: Facet[] = ['firearmId', 'ammoId', 'distanceYd', ...CONDITIONS];
+
+const TITLES = { firearmId: 'Firearm', ammoId: 'Ammunition', distanceYd: 'Distance' };
+
+export const isCondition = (facet: Facet): facet is Condition => facet in BANDINGS;
+
+export const facetTitle = (facet: Facet): string =>
+  isCondition(facet) ? BANDINGS[facet].title : TITLES[facet];
+
+export function facetLabel(facet: Facet, value: FacetValue, catalog: Catalog, units: Units): string {
+  if (isCondition(facet)) return bandLabels(facet, units)[value as number] ?? 'Not recorded';
+  if (facet === 'firearmId') return catalog.firearms.get(value as string)?.name ?? 'No firearm';
+  if (facet === 'distanceYd') {
+    return formatDistance(value as number, catalog.distances.get(value as number) ?? 'yd');
+  }
+  const ammo = catalog.ammunition.get(value as string);
+  return ammo ? ammunitionName(ammo) : 'No ammunition';
+}
+
+/** Names every facet that is given. */
+export const facetsLabel = (facets: Partial<Facets>, catalog: Catalog, units: Units): string =>
+  joinParts(
+    ...FACETS.map((facet) => {
+      const value = facets[facet];
+      return value !== undefined && facetLabel(facet, value, catalog, units);
+    }),
+  );
+
+/** Every value that a facet can be filtered by. */
+export function facetValues(facet: Facet, { firearms, ammunition, distances }: Catalog): FacetValue[] {
+  if (isCondition(facet)) return [...BANDINGS[facet].labels.keys(), null];
+  if (facet === 'distanceYd') return [...distances.keys()];
+  return [...(facet === 'firearmId' ? firearms : ammunition).keys(), null];
+}
+
+export const pickFacets = (from: Facets, facets: readonly Facet[]): Partial<Facets> =>
+  Object.fromEntries(facets.map((facet) => [facet, from[facet]]));
+
+/** Equal for two things that agree in these facets. */
+export const facetsKey = (from: Partial<Facets>, facets: readonly Facet[]): string =>
+  facets.map((facet) => from[facet]).join('|');
