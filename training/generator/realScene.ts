@@ -1,0 +1,56 @@
+import { createCanvas, loadImage, type Image } from '@napi-rs/canvas';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import sharp from 'sharp';
+import { chain, project, rotation, scaling, translation } from '@/core/geometry/transform';
+import { BULLET_AT_NETWORK } from '@/core/vision/holes/network';
+import type { Point } from '@/types/geometry.types';
+import type { Random } from './random';
+import { SCENE_SIDE, type Scene } from './scene';
+
+// The authors' boxes take in the torn rim.
+const BULLET_PER_BOX = 0.82;
+
+export interface BoxedPhoto {
+  file: string;
+  holes: (Point & { w: number; h: number })[];
+}
+
+export async function readBoxedPhotos(folder: string): Promise<BoxedPhoto[]> {
+  const { photos }: { photos: BoxedPhoto[] } = JSON.parse(await readFile(path.join(folder, 'labels.json'), 'utf8'));
+  return photos.filter(({ holes }) => holes.length).map((photo) => ({ ...photo, file: path.join(folder, photo.file) }));
+}
+
+const median = (values: number[]): number => [...values].sort((a, b) => a - b)[values.length >> 1] ?? NaN;
+
+/** A piece of a real photo, stretched so that its holes are about round and of the network's size. */
+export async function cutScene(random: Random, { holes }: BoxedPhoto, image: Image): Promise<Scene> {
+  const bulletPx = BULLET_AT_NETWORK * Math.exp(random.normal(0.1));
+  const boxPx = bulletPx / BULLET_PER_BOX;
+  const middle = random.chance(0.65) ? random.pick(holes) : { x: random.between(0, image.width), y: random.between(0, image.height) };
+  const shift = random.point(SCENE_SIDE / 4);
+  const view = chain(
+    translation(-middle.x, -middle.y),
+    scaling(boxPx / median(holes.map(({ w }) => w)), boxPx / median(holes.map(({ h }) => h))),
+    rotation(random.angle()),
+    translation(SCENE_SIDE / 2 + shift.x, SCENE_SIDE / 2 + shift.y),
+  );
+  const side = 2 * SCENE_SIDE;
+  const canvas = createCanvas(side, side);
+  const ctx = canvas.getContext('2d');
+  ctx.fillStyle = 'white';
+  ctx.fillRect(0, 0, side, side);
+  const [a, c, e, b, d, f] = chain(view, scaling(2));
+  ctx.setTransform(a, b, c, d, e, f);
+  ctx.drawImage(image, 0, 0);
+  const rgb = await sharp(canvas.data(), { raw: { width: side, height: side, channels: 4 } })
+    .removeAlpha()
+    .resize(SCENE_SIDE, SCENE_SIDE, { kernel: 'cubic' })
+    .raw()
+    .toBuffer();
+  return { rgb, shots: holes.map((hole) => project(view, hole)), bulletPx };
+}
+
+/** A photo shrunk until its own holes are specks, to stand in for any printed picture. */
+export const thumbnailOf = async ({ file }: BoxedPhoto): Promise<Image> =>
+  loadImage(await sharp(file).resize(90, 90).png().toBuffer());

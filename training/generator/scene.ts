@@ -1,0 +1,95 @@
+import { createCanvas, type Image } from '@napi-rs/canvas';
+import { distance } from '@/core/geometry/points';
+import { chain, project, rotation, scaling, translation } from '@/core/geometry/transform';
+import { BULLET_AT_NETWORK } from '@/core/vision/holes/network';
+import type { Matrix, Point } from '@/types/geometry.types';
+import { flood, mottle, type Brush } from './brush';
+import { drawLighting, photograph } from './camera';
+import { drawDistractor, markWithPen } from './clutter';
+import { css, inkColour, mix, paperColour } from './colour';
+import { chainOfShots, drawHoles } from './holes';
+import { anyHoleKind, holeStyle } from './holeStyle';
+import { drawBlocks, drawBull, drawGrid, drawPicture, drawScoringRings, type Palette } from './prints';
+import type { Random } from './random';
+
+export const SCENE_SIDE = 192;
+const OVERSAMPLING = 1.75;
+
+/** A square of RGB at the network's scale, with the centre of each shot. */
+export interface Scene {
+  rgb: Uint8Array;
+  shots: Point[];
+  bulletPx: number;
+}
+
+type Print = (brush: Brush, palette: Palette, photos: Image[]) => void;
+
+const sightingIn: Print = (brush, palette) => {
+  const { random, reach } = brush;
+  if (random.chance(0.8)) drawGrid(brush, css(mix(palette.ink, palette.paper, random.between(0, 0.6))));
+  random.times(0, 2, () => drawBull(brush, random.point(reach), random.scale(1, 6), palette));
+};
+
+const solid: Print = (brush, { paper, ink }) => {
+  flood(brush, css(ink));
+  if (brush.random.chance(0.4)) drawGrid(brush, css(paper));
+};
+
+const PRINTS: [weight: number, print: { draw: Print; dark: boolean }][] = [
+  [40, { draw: drawScoringRings, dark: false }],
+  [24, { draw: sightingIn, dark: false }],
+  [10, { draw: drawBlocks, dark: false }],
+  [9, { draw: solid, dark: true }],
+  [17, { draw: (brush, _, photos) => drawPicture(brush, photos), dark: true }],
+];
+
+function scatterShots({ random, reach }: Brush): Point[] {
+  const shots: Point[] = [];
+  if (random.chance(0.06)) return shots;
+  const tight = random.chance(0.3);
+  random.times(3, tight ? 5 : 10, () => {
+    const count = tight ? random.whole(2, 6) : random.weighted([[16, 1], [3, 2], [1, 3]]);
+    const group = chainOfShots(random, random.point(reach * 0.9), count, tight ? 0.38 : 0.5, tight ? 1 : 1.4);
+    if (group.every((shot) => shots.every((other) => distance(shot, other) > 0.9))) shots.push(...group);
+  });
+  return shots;
+}
+
+/** From bullet diameters to scene pixels, with a wrongly stated bullet size and some tilt left in. */
+function viewOf(random: Random): { view: Matrix; bulletPx: number } {
+  const sizeError = random.chance(0.3) ? random.scale(0.72, 1.35) : Math.exp(random.normal(0.06));
+  const bulletPx = BULLET_AT_NETWORK * sizeError;
+  const squash = Math.exp(random.normal(random.chance(0.25) ? 0.11 : 0.025));
+  const tiltAxis = random.angle();
+  const view = chain(
+    rotation((random.chance(0.7) ? random.normal(0.05) : random.angle()) - tiltAxis),
+    scaling(bulletPx * squash, bulletPx / squash),
+    rotation(tiltAxis),
+    translation(SCENE_SIDE / 2, SCENE_SIDE / 2),
+  );
+  return { view, bulletPx };
+}
+
+export async function generateScene(random: Random, photos: Image[]): Promise<Scene> {
+  const { view, bulletPx } = viewOf(random);
+  const canvas = createCanvas(SCENE_SIDE * OVERSAMPLING, SCENE_SIDE * OVERSAMPLING);
+  const ctx = canvas.getContext('2d');
+  const [a, c, e, b, d, f] = chain(view, scaling(OVERSAMPLING));
+  ctx.setTransform(a, b, c, d, e, f);
+  ctx.lineCap = ctx.lineJoin = 'round';
+  const brush = { ctx, random, reach: SCENE_SIDE / 2 / bulletPx };
+  const palette = { paper: paperColour(random), ink: inkColour(random) };
+  const print = random.weighted(PRINTS);
+  const shots = scatterShots(brush);
+
+  flood(brush, css(palette.paper));
+  print.draw(brush, palette, photos);
+  random.times(0, random.pick([3, 6, 12]), () => drawDistractor(brush, palette));
+  if (random.chance(0.1)) markWithPen(brush, shots);
+  drawHoles(brush, shots, holeStyle(random, anyHoleKind(random, print.dark), palette.paper));
+  if (random.chance(0.6)) mottle(brush, random.scale(0.05, 0.3), random.scale(0.04, 0.3), random.pick([1, 1, 6]));
+  drawLighting(brush);
+
+  const rgb = await photograph(random, canvas, SCENE_SIDE);
+  return { rgb, shots: shots.map((shot) => project(view, shot)), bulletPx };
+}

@@ -1,0 +1,70 @@
+"""Trains the hole network on a folder of scenes and writes a checkpoint."""
+
+import argparse
+import time
+from pathlib import Path
+
+import numpy as np
+import tensorflow as tf
+from model import initial_weights, training_logits
+from optimiser import Optimiser
+from patches import cut_batch, open_shards
+
+BATCH = 24
+WARM_UP_STEPS = 100
+REPORT_EVERY = 500
+COVER_WEIGHT = 0.08
+# A hole that the patch cuts through cannot be judged, so the outermost cells are not scored.
+EDGE_CELLS = 2
+
+
+def losses(logits: tf.Tensor, answers: tf.Tensor) -> tf.Tensor:
+    inner = slice(EDGE_CELLS, -EDGE_CELLS)
+    logits, answers = logits[:, inner, inner], answers[:, inner, inner]
+    entropy = tf.nn.sigmoid_cross_entropy_with_logits(answers, logits)
+    # Weighting by the error keeps the many easy cells from drowning the few hard ones.
+    centre = entropy[..., 0] * tf.abs(tf.sigmoid(logits[..., 0]) - answers[..., 0])
+    return 1000 * tf.stack([tf.reduce_mean(centre), COVER_WEIGHT * tf.reduce_mean(entropy[..., 1])])
+
+
+def fit(scenes: Path, out: Path, steps: int, peak_rate: float, seed: int, start: Path | None) -> None:
+    random = np.random.default_rng(seed)
+    weights = initial_weights(random)
+    for name, value in np.load(start).items() if start else ():
+        weights[name].assign(value)
+    optimiser = Optimiser(weights)
+
+    @tf.function
+    def learn(rgb: tf.Tensor, answers: tf.Tensor, colours: tf.Tensor, rate: tf.Tensor) -> tf.Tensor:
+        recoloured = tf.reshape(tf.reshape(tf.cast(rgb, tf.float32), (BATCH, -1, 3)) @ (colours / 127.5), rgb.shape)
+        pixels = tf.clip_by_value(recoloured - 1, -1, 1)
+        with tf.GradientTape() as tape:
+            loss = losses(training_logits(weights, pixels), tf.cast(answers, tf.float32) / 255)
+        optimiser.apply(tape.gradient(loss, optimiser.weights), rate)
+        return loss
+
+    began = time.monotonic()
+    for first in range(0, steps, REPORT_EVERY):
+        shards = open_shards(scenes)
+        seen = []
+        for step in range(first, min(steps, first + REPORT_EVERY)):
+            rate = peak_rate * min((step + 1) / WARM_UP_STEPS, 1, (steps - step) / (0.8 * steps))
+            seen.append(learn(*cut_batch(shards, random, BATCH), tf.constant(rate, tf.float32)).numpy())
+        centre, cover = np.mean(seen, axis=0)
+        print(f"step {step + 1}/{steps}  centre {centre:.3f}  cover {cover:.3f}  {time.monotonic() - began:.0f} s", flush=True)
+        np.savez(out, **{name: weight.numpy() for name, weight in weights.items()})
+
+
+if __name__ == "__main__":
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("scenes", type=Path)
+    parser.add_argument("out", type=Path)
+    parser.add_argument("--steps", type=int, required=True)
+    parser.add_argument("--rate", type=float, default=0.02)
+    parser.add_argument("--seed", type=int, default=1)
+    parser.add_argument("--start", type=Path, help="a checkpoint to go on from")
+    parser.add_argument("--threads", type=int, default=2)
+    arguments = parser.parse_args()
+    tf.config.threading.set_intra_op_parallelism_threads(arguments.threads)
+    tf.config.threading.set_inter_op_parallelism_threads(arguments.threads)
+    fit(arguments.scenes, arguments.out, arguments.steps, arguments.rate, arguments.seed, arguments.start)
