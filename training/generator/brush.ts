@@ -19,7 +19,8 @@ export const polar = (from: Point, angle: number, length: number): Point => ({
 
 export function trace({ ctx }: Brush, ...shapes: Point[][]): void {
   ctx.beginPath();
-  for (const shape of shapes) shape.forEach(({ x, y }, index) => (index ? ctx.lineTo(x, y) : ctx.moveTo(x, y)));
+  for (const shape of shapes)
+    shape.forEach(({ x, y }, index) => (index ? ctx.lineTo(x, y) : ctx.moveTo(x, y)));
 }
 
 export function fill(brush: Brush, shape: Point[], style: string): void {
@@ -50,7 +51,14 @@ export function ring({ ctx }: Brush, { x, y }: Point, radius: number, width: num
   ctx.stroke();
 }
 
-export function box({ ctx }: Brush, x: number, y: number, width: number, height: number, style: string): void {
+export function box(
+  { ctx }: Brush,
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  style: string,
+): void {
   ctx.fillStyle = style;
   ctx.fillRect(x, y, width, height);
 }
@@ -80,11 +88,18 @@ export function placed({ ctx }: Brush, at: Point, angle: number, draw: () => voi
 
 /** A closed outline around a point: `lobes` bends it slowly and `jag` tears it. Both are shares of the radius. */
 export function blob(random: Random, centre: Point, radius: number, lobes: number, jag: number): Point[] {
-  const waves = [2, 3, 4, 5].map((order) => ({ order, size: random.normal(lobes / 2), phase: random.angle() }));
+  const waves = [2, 3, 4, 5].map((order) => ({
+    order,
+    size: random.normal(lobes / 2),
+    phase: random.angle(),
+  }));
   const corners = random.whole(16, 34);
   return Array.from({ length: corners }, (_, index) => {
     const angle = (TURN * (index + random.between(-0.3, 0.3))) / corners;
-    const bend = waves.reduce((sum, { order, size, phase }) => sum + size * Math.cos(order * angle + phase), 0);
+    const bend = waves.reduce(
+      (sum, { order, size, phase }) => sum + size * Math.cos(order * angle + phase),
+      0,
+    );
     return polar(centre, angle, radius * Math.max(0.15, 1 + bend + random.normal(jag)));
   });
 }
@@ -122,7 +137,7 @@ export function mottle(brush: Brush, grain: number, strength: number, stretch: n
     ctx.scale(grain * stretch, grain);
     ctx.globalCompositeOperation = 'overlay';
     ctx.globalAlpha = Math.min(1, strength);
-    ctx.fillStyle = ctx.createPattern((noise ??= noiseTile()), 'repeat');
+    ctx.fillStyle = ctx.createPattern((noise ??= noiseTile()), 'repeat') ?? 'grey';
     const far = 2 * (reach / grain + NOISE_SIDE);
     ctx.fillRect(-far, -far, 2 * far, 2 * far);
   });

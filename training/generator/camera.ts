@@ -24,21 +24,45 @@ export function drawLighting(brush: Brush): void {
     const shadow = blob(random, random.point(reach * 1.3), random.between(3, 9), 0.25, 0.01);
     const colour = css(vary(random, [5, 8, 22], 4), random.between(0.05, 0.25));
     const softness = random.scale(0.02, 0.25);
-    for (const step of [0, 1, 2]) placed(brush, { x: step * softness, y: step * softness }, 0, () => fill(brush, shadow, colour));
+    for (const step of [0, 1, 2])
+      placed(brush, { x: step * softness, y: step * softness }, 0, () => fill(brush, shadow, colour));
   }
   if (random.chance(0.2))
-    glow(brush, random.point(reach), random.between(2, 12), css(WHITE, random.between(0.1, 0.45)), css(WHITE, 0));
-  if (random.chance(0.25)) placed(brush, ORIGIN, 0, () => flood(brush, css(grey(random, 120, 255), random.between(0, 0.22))));
+    glow(
+      brush,
+      random.point(reach),
+      random.between(2, 12),
+      css(WHITE, random.between(0.1, 0.45)),
+      css(WHITE, 0),
+    );
+  if (random.chance(0.25))
+    placed(brush, ORIGIN, 0, () => flood(brush, css(grey(random, 120, 255), random.between(0, 0.22))));
 }
 
-function expose(random: Random, rgb: Uint8Array): void {
-  const gain = random.chance(0.3) ? random.between(0.95, 1.2) : random.between(0.45, 1);
-  const gamma = Math.exp(random.normal(0.18));
-  const warmth = random.normal(0.05);
-  const curves = [warmth, random.normal(0.025), -warmth].map((tint) =>
+interface Exposure {
+  gain: number;
+  gamma: number;
+  warmth: number;
+  green: number;
+  noise: number;
+}
+
+const anyExposure = (random: Random): Exposure => ({
+  gain: random.chance(0.35) ? random.between(0.95, 1.2) : random.between(0.5, 1),
+  gamma: Math.exp(random.normal(0.18)),
+  warmth: random.normal(0.045),
+  green: random.normal(0.02),
+  noise: random.scale(1, 18),
+});
+
+export function expose(
+  random: Random,
+  rgb: Uint8Array,
+  { gain, gamma, warmth, green, noise }: Exposure,
+): void {
+  const curves = [warmth, green, -warmth].map((tint) =>
     Float32Array.from({ length: 256 }, (_, level) => 255 * gain * (1 + tint) * (level / 255) ** gamma),
   );
-  const noise = random.scale(1.5, 20);
   const exposed = new Uint8ClampedArray(rgb.buffer, rgb.byteOffset, rgb.length);
   for (let at = 0; at < rgb.length; at += 3) {
     const grain = (random.unit() - random.unit()) * noise * 0.7;
@@ -49,20 +73,34 @@ function expose(random: Random, rgb: Uint8Array): void {
 
 /** Takes a square drawing through a lens, a sensor and a JPEG file, and returns RGB at the network's scale. */
 export async function photograph(random: Random, canvas: Canvas, side: number): Promise<Buffer> {
-  const bulletOnSensor = random.chance(0.22) ? random.between(7, 15) : random.between(15, 30);
+  const bulletOnSensor = random.chance(0.18) ? random.between(7, 15) : random.between(15, 30);
   const sensor = Math.round((side * bulletOnSensor) / BULLET_AT_NETWORK);
   let lens = sharp(canvas.data(), { raw: { width: canvas.width, height: canvas.height, channels: 4 } })
     .removeAlpha()
     .resize(sensor, sensor, { kernel: random.pick(['linear', 'cubic', 'lanczos3'] as const) });
-  if (random.chance(0.4)) lens = lens.blur({ sigma: random.between(0.4, 0.45 + bulletOnSensor / 22), minAmplitude: 0.05 });
-  if (random.chance(0.07)) lens = lens.recomb([[0.3, 0.6, 0.1], [0.3, 0.6, 0.1], [0.3, 0.6, 0.1]]);
+  if (random.chance(0.33))
+    lens = lens.blur({ sigma: random.between(0.4, 0.45 + bulletOnSensor / 22), minAmplitude: 0.05 });
+  if (random.chance(0.07))
+    lens = lens.recomb([
+      [0.3, 0.6, 0.1],
+      [0.3, 0.6, 0.1],
+      [0.3, 0.6, 0.1],
+    ]);
   const rgb = await lens.raw().toBuffer();
-  expose(random, rgb);
+  expose(random, rgb, anyExposure(random));
   let processed = sharp(rgb, { raw: { width: sensor, height: sensor, channels: 3 } });
   if (random.chance(0.35)) {
-    const edge = -random.between(0.1, 0.6);
-    processed = processed.convolve({ width: 3, height: 3, kernel: [0, edge, 0, edge, 1 - 4 * edge, edge, 0, edge, 0], scale: 1 });
+    const edge = -random.scale(0.1, 1.2);
+    processed = processed.convolve({
+      width: 3,
+      height: 3,
+      kernel: [0, edge, 0, edge, 1 - 4 * edge, edge, 0, edge, 0],
+      scale: 1,
+    });
   }
   const file = await processed.jpeg({ quality: random.whole(45, 96), optimiseCoding: false }).toBuffer();
-  return sharp(file).resize(side, side, { kernel: random.pick(['linear', 'cubic'] as const), fastShrinkOnLoad: false }).raw().toBuffer();
+  return sharp(file)
+    .resize(side, side, { kernel: random.pick(['linear', 'cubic'] as const), fastShrinkOnLoad: false })
+    .raw()
+    .toBuffer();
 }

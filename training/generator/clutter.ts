@@ -1,12 +1,10 @@
 import type { Point } from '@/types/geometry.types';
 import { blob, box, disc, fill, glow, line, ORIGIN, placed, polar, ring, wander, type Brush } from './brush';
-import { BLACK, bright, cardboard, css, grey, inkColour, mix, penColour, WHITE } from './colour';
-import { anyFont, anyWords, drawHandwriting, drawLogo, write } from './lettering';
+import { BLACK, bright, cardboard, css, grey, inkColour, penColour, WHITE } from './colour';
+import { anyFont, anyWords, drawHandwriting, drawLogo, drawWrittenDigits, write } from './lettering';
+import { caliper, fastener, paperEdge, paster, scrap, staple, tool, type Distractor } from './objects';
 import { drawBull, type Palette } from './prints';
 import { TURN } from './random';
-
-/** Something that is not a hole, drawn around the origin. */
-type Distractor = (brush: Brush, palette: Palette) => void;
 
 const smallPrint: Distractor = (brush, { ink }) => {
   const { random } = brush;
@@ -19,8 +17,8 @@ const smallPrint: Distractor = (brush, { ink }) => {
 
 const largeType: Distractor = (brush, { ink }) => {
   const { random } = brush;
-  const text = random.chance(0.5) ? random.pick([...'0689OQ']) : anyWords(random, random.whole(1, 6));
-  write(brush, text, ORIGIN, random.scale(0.8, 3.5), anyFont(random), css(ink));
+  const text = random.chance(0.5) ? random.pick([...'0235689OQ']) : anyWords(random, random.whole(1, 6));
+  write(brush, text, ORIGIN, random.scale(0.8, 4), anyFont(random), css(ink), random.chance(0.25));
 };
 
 const logo: Distractor = (brush, { ink, paper }) => {
@@ -32,7 +30,9 @@ const logo: Distractor = (brush, { ink, paper }) => {
 const handwriting: Distractor = (brush) => {
   const { random } = brush;
   const size = random.scale(0.6, 3.5);
-  drawHandwriting(brush, size, size * random.scale(0.03, 0.2), css(penColour(random), random.between(0.6, 1)));
+  const style = css(penColour(random), random.between(0.5, 1));
+  if (random.chance(0.4)) drawWrittenDigits(brush, size * 1.3, style);
+  else drawHandwriting(brush, size, size * random.scale(0.03, 0.2), style);
 };
 
 const bull: Distractor = (brush, palette) => drawBull(brush, ORIGIN, brush.random.scale(0.45, 3), palette);
@@ -42,13 +42,29 @@ const dots: Distractor = (brush, { ink }) => {
   const { random } = brush;
   const coloured = random.chance(0.35);
   const square = random.chance(0.4);
-  const radius = coloured || square ? random.scale(0.12, 0.9) : random.pick([random.scale(0.05, 0.26), random.between(0.8, 1.4)]);
+  const radius =
+    coloured || square
+      ? random.scale(0.12, 0.9)
+      : random.pick([random.scale(0.05, 0.26), random.between(0.8, 1.4)]);
   const style = css(coloured ? bright(random) : ink);
   const pitch = radius * random.between(3, 7);
   random.times(1, random.pick([1, 9]), (index) => {
     if (square) box(brush, index * pitch - radius, -radius, 2 * radius, 2 * radius, style);
     else disc(brush, { x: index * pitch, y: 0 }, radius, style);
   });
+};
+
+const dashes: Distractor = (brush, { ink }) => {
+  const { random } = brush;
+  const width = random.scale(0.15, 0.8);
+  brush.ctx.lineCap = 'butt';
+  brush.ctx.setLineDash([width * random.pick([1, 1, 2, 3]), width * random.between(0.7, 1.5)]);
+  line(
+    brush,
+    [{ x: -12, y: 0 }, ORIGIN, polar(ORIGIN, random.pick([0, TURN / 4]), 12)],
+    width,
+    css(ink, random.between(0.6, 1)),
+  );
 };
 
 const circle: Distractor = (brush, { ink }) => {
@@ -64,15 +80,8 @@ const code: Distractor = (brush, { ink }) => {
   const rows = random.pick([1, 1, 12]);
   const height = rows === 1 ? Math.max(cell, random.between(0.5, 2)) : cell;
   for (let index = 0; index < rows * 16; index++)
-    if (random.chance(0.5)) box(brush, (index % 16) * cell, Math.floor(index / 16) * cell, cell, height, css(ink));
-};
-
-const staple: Distractor = (brush) => {
-  const { random } = brush;
-  const length = random.between(1, 2.4);
-  box(brush, 0.04, 0.06, length, 0.14, css(BLACK, 0.4));
-  box(brush, 0, 0, length, random.between(0.07, 0.16), css(grey(random, 70, 235)));
-  for (const x of [0, length]) disc(brush, { x, y: 0.06 }, random.between(0.04, 0.13), css(BLACK, 0.7));
+    if (random.chance(0.5))
+      box(brush, (index % 16) * cell, Math.floor(index / 16) * cell, cell, height, css(ink));
 };
 
 const pinHoles: Distractor = (brush) => {
@@ -85,69 +94,31 @@ const pinHoles: Distractor = (brush) => {
   });
 };
 
-/** A thumb tack, screw or punched filing hole: round, smooth and shaded on one side. */
-const fastener: Distractor = (brush) => {
-  const { random } = brush;
-  const radius = random.between(0.45, 1.1);
-  const colour = random.pick([bright(random), grey(random, 90, 220)]);
-  glow(brush, { x: radius * 0.3, y: 0 }, radius * 1.3, css(BLACK, 0.8), css(BLACK, 0));
-  disc(brush, ORIGIN, radius, css(colour));
-  glow(brush, { x: -radius * 0.3, y: 0 }, radius * 0.55, css(WHITE, random.between(0.4, 1)), css(WHITE, 0));
-};
-
-const paster: Distractor = (brush, { paper, ink }) => {
-  const { random } = brush;
-  const radius = random.between(0.9, 2);
-  const colour = mix(random.pick([paper, ink, cardboard(random), WHITE]), grey(random, 0, 255), 0.1);
-  const shape = random.pick([
-    [0, 1, 2, 3].map((corner) => polar(ORIGIN, (corner * TURN) / 4, radius * 1.3)),
-    blob(random, ORIGIN, radius, 0, 0),
-    blob(random, ORIGIN, radius, 0.25, 0.05),
-  ]);
-  fill(brush, shape.map(({ x, y }) => ({ x: x + 0.07, y: y + 0.05 })), css(BLACK, random.between(0.1, 0.6)));
-  fill(brush, shape, css(colour));
-  if (random.chance(0.5)) line(brush, shape.slice(random.whole(0, 12)), random.between(0.03, 0.12), css(WHITE, 0.7));
-  if (random.chance(0.4)) glow(brush, random.point(0.3), 0.6, css(BLACK, random.between(0, 0.15)), css(BLACK, 0));
-};
-
 const scuff: Distractor = (brush, { paper }) => {
   const { random } = brush;
   random.times(1, 3, () => {
     const scratch = wander(random, random.point(1.5), random.angle(), random.scale(0.3, 9), 0.25);
-    line(brush, scratch, random.scale(0.02, 0.14), css(random.pick([paper, paper, BLACK]), random.between(0.15, 0.8)));
+    line(
+      brush,
+      scratch,
+      random.scale(0.02, 0.14),
+      css(random.pick([paper, paper, BLACK]), random.between(0.15, 0.8)),
+    );
   });
 };
 
 const dirt: Distractor = (brush, { paper }) => {
   const { random } = brush;
   const colour = random.pick([grey(random, 0, 100), cardboard(random), paper]);
-  if (random.chance(0.5)) glow(brush, ORIGIN, random.scale(0.4, 2), css(colour, random.between(0.05, 0.35)), css(colour, 0));
+  if (random.chance(0.5))
+    glow(brush, ORIGIN, random.scale(0.4, 2), css(colour, random.between(0.05, 0.35)), css(colour, 0));
   random.times(0, 12, () =>
-    fill(brush, blob(random, random.point(3), random.scale(0.02, 0.13), 0.5, 0.2), css(colour, random.between(0.3, 1))),
+    fill(
+      brush,
+      blob(random, random.point(3), random.scale(0.02, 0.13), 0.5, 0.2),
+      css(colour, random.between(0.3, 1)),
+    ),
   );
-};
-
-/** A ruler or the beam and jaw of a caliper. */
-const caliper: Distractor = (brush) => {
-  const { random } = brush;
-  const steel = css(grey(random, 120, 235));
-  const width = random.between(1.5, 3);
-  box(brush, 0.15, 0.15, 30, width, css(BLACK, 0.35));
-  box(brush, 0, 0, 30, width, steel);
-  fill(brush, [ORIGIN, { x: 0, y: -4 }, { x: 0.7, y: -3 }, { x: 1.2, y: 0.1 }], steel);
-  for (let tick = 0; tick < 60; tick++) {
-    box(brush, 1 + tick * 0.2, 0, 0.04, tick % 5 ? 0.3 : 0.5, css(BLACK, 0.8));
-    if (tick % 10 === 0) write(brush, String(tick), { x: 1 + tick * 0.2, y: 0.9 }, 0.55, anyFont(random), css(BLACK));
-  }
-};
-
-/** The edge or corner of the paper, with what lies behind it. */
-const paperEdge: Distractor = (brush) => {
-  const { random } = brush;
-  const edge = wander(random, { x: -15, y: 0 }, 0, random.between(15, 30), random.pick([0, 0.1]));
-  const colour = random.pick([cardboard(random), grey(random, 0, 230)]);
-  fill(brush, [...edge, { x: 25, y: 25 }, { x: -15, y: 25 }], css(colour));
-  line(brush, edge, random.scale(0.04, 0.3), css(BLACK, random.between(0, 0.6)));
 };
 
 const DISTRACTORS: [number, Distractor][] = [
@@ -162,7 +133,10 @@ const DISTRACTORS: [number, Distractor][] = [
   [4, staple],
   [5, pinHoles],
   [3, fastener],
-  [6, paster],
+  [4, paster],
+  [11, scrap],
+  [7, tool],
+  [5, dashes],
   [7, scuff],
   [7, dirt],
   [1.5, caliper],

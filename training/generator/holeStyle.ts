@@ -43,7 +43,11 @@ function tornStyle(random: Random, paper: Colour): HoleStyle {
     jag: random.between(0.04, 0.2),
     backer: backerColour(random),
     backerHole: random.chance(0.35) ? random.between(0.3, 1) : 0,
-    shadow: { angle: random.angle(), length: random.scale(0.04, 0.45), strength: random.chance(0.7) ? random.between(0.15, 0.85) : 0 },
+    shadow: {
+      angle: random.angle(),
+      length: random.scale(0.04, 0.45),
+      strength: random.chance(0.7) ? random.between(0.15, 0.85) : 0,
+    },
     wipe: {
       colour: vary(random, grey(random, 25, 125), 3),
       strength: random.chance(0.55) ? random.between(0.1, 0.7) : 0,
@@ -83,7 +87,10 @@ export function holeStyle(random: Random, kind: HoleKind, paper: Colour): HoleSt
       return {
         ...torn,
         opening: random.between(0.2, 0.85),
+        lobes: random.between(0.04, 0.35),
         jag: random.between(0.04, 0.25),
+        // On a scanner the lid shows through as white as the paper.
+        ...(random.chance(0.15) && { backer: paper, backerHole: 0, shadow: { ...torn.shadow, strength: 0 } }),
         wipe: { ...wipe, colour: grey(random, 10, 105), strength: random.between(0.5, 1) },
         cracks: { ...cracks, count: random.between(0, 12), reach: random.between(0.45, 0.8) },
         petals: random.between(0, 0.2),
@@ -95,7 +102,13 @@ export function holeStyle(random: Random, kind: HoleKind, paper: Colour): HoleSt
         backer: random.chance(0.6) ? grey(random, 10, 70) : torn.backer,
         wipe: { ...wipe, strength: random.between(0.15, 0.55) },
         rim: random.between(0.25, 0.9),
-        cracks: { ...cracks, count: random.between(5, 11), reach: random.between(0.55, 1.2), width: random.scale(0.03, 0.07), strength: random.between(0.2, 0.8) },
+        cracks: {
+          ...cracks,
+          count: random.between(5, 11),
+          reach: random.between(0.55, 1.2),
+          width: random.scale(0.03, 0.07),
+          strength: random.between(0.2, 0.8),
+        },
         petals: random.between(0.02, 0.14),
       };
     case 'splatter':

@@ -18,7 +18,8 @@ function tearAt(random: Random, centre: Point, all: Point[], style: HoleStyle): 
   // Paper that several bullets have cut has nothing left to spring back from.
   const crowded = all.some((other) => other !== centre && distance(other, centre) < 0.9);
   const opening = crowded ? style.opening + (1 - style.opening) * random.between(0.1, 0.6) : style.opening;
-  const radius = RADIUS * Math.min(1.06, opening * Math.exp(random.normal(0.03 + 0.25 * Math.abs(1 - opening))));
+  const radius =
+    RADIUS * Math.min(1.06, opening * Math.exp(random.normal(0.03 + 0.25 * Math.abs(1 - opening))));
   const middle = polar(centre, random.angle(), Math.abs(RADIUS - radius) * random.between(0, 0.45));
   const count = Math.round(style.cracks.count * random.between(0.65, 1.35));
   const first = random.angle();
@@ -50,7 +51,11 @@ function drawPetals(brush: Brush, { centre, cracks }: Tear, { petals, shadow, co
     const light = Math.cos(angle - shadow.angle) * 0.6 + random.normal(0.6);
     // Now and then a flap folds over and shows its unprinted back.
     const folded = random.chance(petals * 0.25);
-    fill(brush, flap, folded ? css(core, 0.9) : css(light > 0 ? WHITE : BLACK, petals * Math.abs(light) * 0.8));
+    fill(
+      brush,
+      flap,
+      folded ? css(core, 0.9) : css(light > 0 ? WHITE : BLACK, petals * Math.abs(light) * 0.8),
+    );
   });
 }
 
@@ -96,9 +101,27 @@ function gapsOf(random: Random, tears: Tear[], style: HoleStyle): Point[][] {
       .map(({ angle, reach }) => {
         const spread = random.between(0.1, 0.45);
         const tip = polar(centre, angle, reach * random.between(0.75, 1));
-        return [polar(centre, angle - spread, radius * 0.8), tip, polar(centre, angle + spread, radius * 0.8)];
+        return [
+          polar(centre, angle - spread, radius * 0.8),
+          tip,
+          polar(centre, angle + spread, radius * 0.8),
+        ];
       }),
   );
+  // A flap that tears away makes one shot's opening longer, without the round end that a second shot would leave.
+  const flaps = tears
+    .filter(() => random.chance(style.lobes * 1.6))
+    .map(({ centre, radius }) => {
+      const [angle, spread] = [random.angle(), random.between(0.2, 0.5)];
+      const tip = (side: number): Point =>
+        polar(centre, angle + side * spread, radius + random.between(0.15, 0.5));
+      return [
+        polar(centre, angle - 1.2, radius * 0.7),
+        tip(-1),
+        tip(1),
+        polar(centre, angle + 1.2, radius * 0.7),
+      ];
+    });
   const bridges = tears.flatMap((a, index) =>
     tears.slice(0, index).flatMap((b) => {
       const apart = distance(a.centre, b.centre);
@@ -107,7 +130,7 @@ function gapsOf(random: Random, tears: Tear[], style: HoleStyle): Point[][] {
       return [blob(random, middle, Math.min(a.radius, b.radius) * random.between(0.35, 0.75), 0.3, 0.15)];
     }),
   );
-  return [...tears.map(({ outline }) => outline), ...slits, ...bridges];
+  return [...tears.map(({ outline }) => outline), ...slits, ...flaps, ...bridges];
 }
 
 function drawBacker(brush: Brush, tears: Tear[], style: HoleStyle): void {
@@ -118,7 +141,10 @@ function drawBacker(brush: Brush, tears: Tear[], style: HoleStyle): void {
   trace(brush, ...gaps);
   ctx.clip();
   flood(brush, css(mix(backer, BLACK, shadow.strength)));
-  for (const [share, alpha] of [[0.7, 0.5], [1.2, 1]] as const) {
+  for (const [share, alpha] of [
+    [0.7, 0.5],
+    [1.2, 1],
+  ] as const) {
     trace(brush, ...gaps.map((gap) => gap.map((point) => polar(point, shadow.angle, shadow.length * share))));
     ctx.fillStyle = css(backer, alpha);
     ctx.fill();
@@ -130,7 +156,20 @@ function drawBacker(brush: Brush, tears: Tear[], style: HoleStyle): void {
     const colour = random.chance(0.85) ? grey(random, 0, 40) : grey(random, 120, 255);
     fill(brush, blob(random, at, radius * random.between(0.35, 0.9), 0.25, 0.12), css(colour, backerHole));
   }
-  if (random.chance(0.5)) mottle(brush, random.scale(0.06, 0.5), random.between(0.1, 0.6));
+  // Shreds of paper and backer that hang in the opening.
+  const shreds = random.pick([0, 0, 2, 5]);
+  for (const { centre, radius } of tears)
+    random.times(0, shreds, () => {
+      const shred = blob(
+        random,
+        polar(centre, random.angle(), radius * random.unit()),
+        random.scale(0.04, 0.16),
+        0.5,
+        0.2,
+      );
+      fill(brush, shred, css(random.pick([style.core, style.wipe.colour]), random.between(0.15, 0.8)));
+    });
+  if (random.chance(0.5)) mottle(brush, random.scale(0.06, 0.5), random.between(0.1, 0.9));
   ctx.restore();
 }
 
@@ -138,12 +177,19 @@ function drawBacker(brush: Brush, tears: Tear[], style: HoleStyle): void {
 export function drawHoles(brush: Brush, centres: Point[], style: HoleStyle): void {
   if (!centres.length) return;
   const tears = centres.map((centre) => tearAt(brush.random, centre, centres, style));
-  for (const layer of [drawHalo, drawPetals, drawWipe, drawFibres]) for (const tear of tears) layer(brush, tear, style);
+  for (const layer of [drawHalo, drawPetals, drawWipe, drawFibres])
+    for (const tear of tears) layer(brush, tear, style);
   drawBacker(brush, tears, style);
 }
 
 /** Shots that each overlap or touch an earlier one, and are never nearer than `closest` to any. */
-export function chainOfShots(random: Random, first: Point, count: number, closest: number, farthest: number): Point[] {
+export function chainOfShots(
+  random: Random,
+  first: Point,
+  count: number,
+  closest: number,
+  farthest: number,
+): Point[] {
   const shots = [first];
   while (shots.length < count) {
     const next = polar(random.pick(shots), random.angle(), random.between(closest, farthest));

@@ -1,6 +1,6 @@
 import { GlobalFonts } from '@napi-rs/canvas';
 import type { Point } from '@/types/geometry.types';
-import { line, placed, type Brush } from './brush';
+import { line, ORIGIN, placed, type Brush } from './brush';
 import type { Random } from './random';
 
 // Fonts come from packages, never from the system, so that every machine draws the same pictures.
@@ -11,9 +11,13 @@ function register(file: string): string {
 }
 
 export const PLAIN_FONT = register('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf');
+export const BOLD_FONT = register('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf');
+const THIN_FONT = register('dejavu-fonts-ttf/ttf/DejaVuSans-ExtraLight.ttf');
 const FONTS = [
   PLAIN_FONT,
-  ...['Sans', 'Sans-Bold', 'Sans-ExtraLight', 'SansCondensed-Bold', 'Serif', 'Serif-BoldItalic'].map((name) =>
+  BOLD_FONT,
+  THIN_FONT,
+  ...['Sans', 'Sans-Bold', 'SansMono', 'Serif', 'Serif-BoldItalic'].map((name) =>
     register(`dejavu-fonts-ttf/ttf/DejaVu${name}.ttf`),
   ),
 ];
@@ -31,21 +35,42 @@ export const anyFont = (random: Random): string => random.pick(FONTS);
 export const anyWords = (random: Random, length: number): string =>
   Array.from({ length }, () => random.pick(LETTERS)).join('');
 
-export function write(brush: Brush, text: string, at: Point, size: number, font: string, style: string): void {
+export function write(
+  brush: Brush,
+  text: string,
+  at: Point,
+  size: number,
+  font: string,
+  style: string,
+  outlined: boolean = false,
+): void {
   const { ctx } = brush;
   placed(brush, at, 0, () => {
     ctx.scale(size / DRAWN_SIZE, size / DRAWN_SIZE);
     ctx.font = `${DRAWN_SIZE}px ${font}`;
     ctx.textAlign = 'center';
     ctx.textBaseline = 'middle';
-    ctx.fillStyle = style;
-    ctx.fillText(text, 0, 0);
+    ctx.fillStyle = ctx.strokeStyle = style;
+    ctx.lineWidth = 1.2;
+    if (outlined) ctx.strokeText(text, 0, 0);
+    else ctx.fillText(text, 0, 0);
   });
 }
 
 export function drawLogo(brush: Brush, at: Point, size: number, style: string): void {
   const { font, codes } = brush.random.pick(ICON_SETS);
   write(brush, String.fromCodePoint(brush.random.pick(codes)), at, size, font, style);
+}
+
+/** Scores and dates: thin figures, each bent its own way. */
+export function drawWrittenDigits(brush: Brush, size: number, style: string): void {
+  const { ctx, random } = brush;
+  random.times(1, 5, (place) =>
+    placed(brush, { x: place * size * 0.6, y: random.normal(size / 12) }, random.normal(0.12), () => {
+      ctx.transform(random.between(0.7, 1.2), random.normal(0.12), random.normal(0.2), 1, 0, 0);
+      write(brush, random.pick([...'00235668899aegoxO']), ORIGIN, size, THIN_FONT, style, random.chance(0.4));
+    }),
+  );
 }
 
 /** Loops and strokes along the x axis, as a pen leaves them. */

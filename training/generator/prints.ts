@@ -1,9 +1,24 @@
 import type { Image } from '@napi-rs/canvas';
 import type { Point } from '@/types/geometry.types';
-import { blob, box, disc, fill, flood, glow, line, mottle, ORIGIN, placed, polar, ring, wander } from './brush';
+import {
+  blob,
+  box,
+  disc,
+  fill,
+  flood,
+  glow,
+  line,
+  mottle,
+  ORIGIN,
+  placed,
+  polar,
+  ring,
+  wander,
+} from './brush';
 import type { Brush } from './brush';
 import { bright, css, grey, inkColour, mix, vary, type Colour } from './colour';
 import { anyFont, write } from './lettering';
+import { drawMechanism } from './objects';
 import { TURN } from './random';
 
 export interface Palette {
@@ -22,8 +37,24 @@ export function drawGrid(brush: Brush, style: string): void {
     for (let index = -Math.ceil(far / pitch); index * pitch < far; index++) {
       const weight = index % boldEvery ? width / 2 : width;
       const at = index * pitch;
-      line(brush, [{ x: at, y: -far }, { x: at, y: far }], weight, style);
-      line(brush, [{ x: -far, y: at }, { x: far, y: at }], weight, style);
+      line(
+        brush,
+        [
+          { x: at, y: -far },
+          { x: at, y: far },
+        ],
+        weight,
+        style,
+      );
+      line(
+        brush,
+        [
+          { x: -far, y: at },
+          { x: far, y: at },
+        ],
+        weight,
+        style,
+      );
     }
   });
 }
@@ -38,7 +69,7 @@ export function drawScoringRings(brush: Brush, { paper, ink }: Palette): void {
   const light = random.chance(0.85) ? mix(paper, ink, random.between(0, 0.4)) : bright(random);
   const width = random.scale(0.025, 0.16);
   const font = anyFont(random);
-  const digit = Math.min(pitch * 0.85, random.scale(0.45, 1.9));
+  const digit = Math.min(pitch * 0.85, random.scale(0.45, 2.6));
   const whiteMiddle = random.chance(0.2);
   const axis = random.pick([0, TURN / 4]);
   const offset = random.between(0, reach * 0.4 + darkRings * pitch * 0.9);
@@ -48,7 +79,8 @@ export function drawScoringRings(brush: Brush, { paper, ink }: Palette): void {
       const dark = index < darkRings && !(whiteMiddle && index === 0);
       const ground = bands ? random.pick(bands) : dark ? ink : paper;
       const style = css(ground === paper ? ink : light);
-      if (bands || index === darkRings - 1 || (whiteMiddle && index === 0)) disc(brush, ORIGIN, radius, css(ground));
+      if (bands || index === darkRings - 1 || (whiteMiddle && index === 0))
+        disc(brush, ORIGIN, radius, css(ground));
       ring(brush, ORIGIN, radius, width, style);
       const score = String(10 - (index % 10));
       if (index === 0) write(brush, random.pick(['X', '10', '+', '·', '']), ORIGIN, digit, font, style);
@@ -56,7 +88,8 @@ export function drawScoringRings(brush: Brush, { paper, ink }: Palette): void {
         for (let side = 0; side < 4; side++)
           write(brush, score, polar(ORIGIN, (side * TURN) / 4, radius - pitch / 2), digit, font, style);
     }
-    if (random.chance(0.25)) drawCross(brush, 4 * reach, width * random.between(1, 2), css(random.pick([ink, light])));
+    if (random.chance(0.25))
+      drawCross(brush, 4 * reach, width * random.between(1, 2), css(random.pick([ink, light])));
   });
 }
 
@@ -78,7 +111,12 @@ export function drawBull(brush: Brush, at: Point, radius: number, { paper, ink }
       size *= random.between(0.35, 0.9);
     });
     if (random.chance(0.4))
-      drawCross(brush, radius * random.between(0.9, 1.6), random.scale(0.03, 0.2), css(random.pick([ink, paper])));
+      drawCross(
+        brush,
+        radius * random.between(0.9, 1.6),
+        random.scale(0.03, 0.2),
+        css(random.pick([ink, paper])),
+      );
   });
 }
 
@@ -86,7 +124,7 @@ export function drawBull(brush: Brush, at: Point, radius: number, { paper, ink }
 export function drawPicture(brush: Brush, photos: Image[]): void {
   const { ctx, random, reach } = brush;
   const tone = vary(random, grey(random, 25, 120), 5);
-  const shade = (): Colour => mix(tone, grey(random, 0, 255), random.scale(0.08, 0.9));
+  const shade = (): Colour => mix(tone, grey(random, 0, 255), random.scale(0.12, 1));
   flood(brush, css(tone));
   if (photos.length && random.chance(0.3)) {
     placed(brush, ORIGIN, random.angle(), () => {
@@ -95,7 +133,7 @@ export function drawPicture(brush: Brush, photos: Image[]): void {
     });
     return;
   }
-  const busy = random.chance(0.55);
+  const busy = random.chance(0.7);
   random.times(0, busy ? 9 : 2, () => {
     const colour = shade();
     const shape = blob(random, random.point(reach * 1.2), random.scale(1.3, 7), 0.3, 0.015);
@@ -113,6 +151,22 @@ export function drawPicture(brush: Brush, photos: Image[]): void {
     const fold = wander(random, random.point(reach), random.angle(), random.scale(0.6, 8), 0.4);
     line(brush, fold, random.scale(0.04, 0.5), css(shade(), random.between(0.2, 0.8)));
   });
+  random.times(0, busy ? 3 : 0, () =>
+    placed(brush, random.point(reach), random.angle(), () =>
+      drawMechanism(brush, () => mix(tone, grey(random, 0, 255), random.unit())),
+    ),
+  );
+  // Glints, and the ribs of knitted cloth.
+  random.times(0, busy ? 5 : 1, () =>
+    placed(brush, random.point(reach), random.angle(), () => {
+      const colour = grey(random, 130, 255);
+      ctx.scale(random.scale(1, 2.5), 1);
+      const radius = random.scale(0.12, 0.6);
+      random.times(1, random.pick([1, 1, 14]), (rib) =>
+        glow(brush, { x: 0, y: rib * radius * 2 }, radius, css(colour, 0.8), css(colour, 0)),
+      );
+    }),
+  );
   mottle(brush, random.scale(0.1, 1), random.between(0, 0.3), random.scale(1, 8));
 }
 

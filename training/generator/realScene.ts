@@ -4,21 +4,25 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { chain, project, rotation, scaling, translation } from '@/core/geometry/transform';
 import { BULLET_AT_NETWORK } from '@/core/vision/holes/network';
-import type { Point } from '@/types/geometry.types';
+import type { Point, Size } from '@/types/geometry.types';
 import type { Random } from './random';
 import { SCENE_SIDE, type Scene } from './scene';
 
 // The authors' boxes take in the torn rim.
 const BULLET_PER_BOX = 0.82;
 
-export interface BoxedPhoto {
+export interface BoxedPhoto extends Size {
   file: string;
   holes: (Point & { w: number; h: number })[];
 }
 
 export async function readBoxedPhotos(folder: string): Promise<BoxedPhoto[]> {
-  const { photos }: { photos: BoxedPhoto[] } = JSON.parse(await readFile(path.join(folder, 'labels.json'), 'utf8'));
-  return photos.filter(({ holes }) => holes.length).map((photo) => ({ ...photo, file: path.join(folder, photo.file) }));
+  const { photos }: { photos: BoxedPhoto[] } = JSON.parse(
+    await readFile(path.join(folder, 'labels.json'), 'utf8'),
+  );
+  return photos
+    .filter(({ holes }) => holes.length)
+    .map((photo) => ({ ...photo, file: path.join(folder, photo.file) }));
 }
 
 const median = (values: number[]): number => [...values].sort((a, b) => a - b)[values.length >> 1] ?? NaN;
@@ -27,7 +31,9 @@ const median = (values: number[]): number => [...values].sort((a, b) => a - b)[v
 export async function cutScene(random: Random, { holes }: BoxedPhoto, image: Image): Promise<Scene> {
   const bulletPx = BULLET_AT_NETWORK * Math.exp(random.normal(0.1));
   const boxPx = bulletPx / BULLET_PER_BOX;
-  const middle = random.chance(0.65) ? random.pick(holes) : { x: random.between(0, image.width), y: random.between(0, image.height) };
+  const middle = random.chance(0.65)
+    ? random.pick(holes)
+    : { x: random.between(0, image.width), y: random.between(0, image.height) };
   const shift = random.point(SCENE_SIDE / 4);
   const view = chain(
     translation(-middle.x, -middle.y),
@@ -51,6 +57,19 @@ export async function cutScene(random: Random, { holes }: BoxedPhoto, image: Ima
   return { rgb, shots: holes.map((hole) => project(view, hole)), bulletPx };
 }
 
-/** A photo shrunk until its own holes are specks, to stand in for any printed picture. */
-export const thumbnailOf = async ({ file }: BoxedPhoto): Promise<Image> =>
-  loadImage(await sharp(file).resize(90, 90).png().toBuffer());
+/** A square of a photo that holds no hole, to stand in for any printed picture or cluttered ground. */
+export async function backdropFrom(
+  random: Random,
+  { file, width, height, holes }: BoxedPhoto,
+): Promise<Image> {
+  for (;;) {
+    const side = Math.round(random.scale(120, 600));
+    const [left, top] = [random.whole(0, width - side), random.whole(0, height - side)];
+    const clear = ({ x, y, w, h }: BoxedPhoto['holes'][number]): boolean =>
+      x + w < left || x - w > left + side || y + h < top || y - h > top + side;
+    if (holes.every(clear))
+      return loadImage(
+        await sharp(file).extract({ left, top, width: side, height: side }).jpeg({ quality: 95 }).toBuffer(),
+      );
+  }
+}

@@ -1,9 +1,11 @@
 import { createCanvas, type Image } from '@napi-rs/canvas';
 import { distance } from '@/core/geometry/points';
 import { chain, project, rotation, scaling, translation } from '@/core/geometry/transform';
+import { describeSheet } from '@/core/sheets/describeSheet';
 import { BULLET_AT_NETWORK } from '@/core/vision/holes/network';
 import type { Matrix, Point } from '@/types/geometry.types';
-import { flood, mottle, type Brush } from './brush';
+import { paperSchema, sheetFormatSchema } from '@/types/sheet.types';
+import { flood, mottle, placed, type Brush } from './brush';
 import { drawLighting, photograph } from './camera';
 import { drawDistractor, markWithPen } from './clutter';
 import { css, inkColour, mix, paperColour } from './colour';
@@ -11,6 +13,7 @@ import { chainOfShots, drawHoles } from './holes';
 import { anyHoleKind, holeStyle } from './holeStyle';
 import { drawBlocks, drawBull, drawGrid, drawPicture, drawScoringRings, type Palette } from './prints';
 import type { Random } from './random';
+import { drawSheet } from './sheet';
 
 export const SCENE_SIDE = 192;
 const OVERSAMPLING = 1.75;
@@ -35,20 +38,35 @@ const solid: Print = (brush, { paper, ink }) => {
   if (brush.random.chance(0.4)) drawGrid(brush, css(paper));
 };
 
+const ownSheet: Print = (brush) => {
+  const { random } = brush;
+  const bulletIn = random.scale(0.17, 0.5);
+  const sheet = describeSheet(random.pick(sheetFormatSchema.options), random.pick(paperSchema.options));
+  const seen = random.chance(0.3) ? random.point(1) : { x: random.between(-4, 4), y: random.between(-5, 5) };
+  placed(brush, { x: seen.x / bulletIn, y: seen.y / bulletIn }, 0, () => drawSheet(brush, sheet, bulletIn));
+};
+
 const PRINTS: [weight: number, print: { draw: Print; dark: boolean }][] = [
-  [40, { draw: drawScoringRings, dark: false }],
-  [24, { draw: sightingIn, dark: false }],
-  [10, { draw: drawBlocks, dark: false }],
+  [36, { draw: drawScoringRings, dark: false }],
+  [21, { draw: sightingIn, dark: false }],
+  [8, { draw: ownSheet, dark: false }],
+  [8, { draw: drawBlocks, dark: false }],
   [9, { draw: solid, dark: true }],
-  [17, { draw: (brush, _, photos) => drawPicture(brush, photos), dark: true }],
+  [19, { draw: (brush, _, photos) => drawPicture(brush, photos), dark: true }],
 ];
 
 function scatterShots({ random, reach }: Brush): Point[] {
   const shots: Point[] = [];
-  if (random.chance(0.06)) return shots;
-  const tight = random.chance(0.3);
-  random.times(3, tight ? 5 : 10, () => {
-    const count = tight ? random.whole(2, 6) : random.weighted([[16, 1], [3, 2], [1, 3]]);
+  if (random.chance(0.1)) return shots;
+  const tight = random.chance(0.2);
+  random.times(tight ? 2 : 3, tight ? 4 : 10, () => {
+    const count = tight
+      ? random.whole(2, 6)
+      : random.weighted([
+          [22, 1],
+          [3, 2],
+          [1, 3],
+        ]);
     const group = chainOfShots(random, random.point(reach * 0.9), count, tight ? 0.38 : 0.5, tight ? 1 : 1.4);
     if (group.every((shot) => shots.every((other) => distance(shot, other) > 0.9))) shots.push(...group);
   });
@@ -84,10 +102,11 @@ export async function generateScene(random: Random, photos: Image[]): Promise<Sc
 
   flood(brush, css(palette.paper));
   print.draw(brush, palette, photos);
-  random.times(0, random.pick([3, 6, 12]), () => drawDistractor(brush, palette));
+  random.times(1, random.pick([4, 10, 20]), () => drawDistractor(brush, palette));
   if (random.chance(0.1)) markWithPen(brush, shots);
   drawHoles(brush, shots, holeStyle(random, anyHoleKind(random, print.dark), palette.paper));
-  if (random.chance(0.6)) mottle(brush, random.scale(0.05, 0.3), random.scale(0.04, 0.3), random.pick([1, 1, 6]));
+  if (random.chance(0.6))
+    mottle(brush, random.scale(0.05, 0.3), random.scale(0.04, 0.3), random.pick([1, 1, 6]));
   drawLighting(brush);
 
   const rgb = await photograph(random, canvas, SCENE_SIDE);

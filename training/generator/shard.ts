@@ -5,7 +5,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { CELL_PX } from '@/core/vision/holes/network';
 import { Random } from './random';
-import { cutScene, readBoxedPhotos, thumbnailOf } from './realScene';
+import { backdropFrom, cutScene, readBoxedPhotos } from './realScene';
 import { generateScene, SCENE_SIDE, type Scene } from './scene';
 
 const GENERATED_SCENES = 920;
@@ -43,15 +43,18 @@ async function writeShard(seed: number, folder: string, realFolder: string): Pro
   const random = new Random(seed);
   const everyPhoto = await readBoxedPhotos(realFolder);
   const photos = Array.from({ length: REAL_PHOTOS }, () => random.pick(everyPhoto));
-  const thumbnails = await Promise.all(photos.map(thumbnailOf));
+  const backdrops = await Promise.all([...photos, ...photos].map((photo) => backdropFrom(random, photo)));
   const scenes: Scene[] = [];
-  for (let count = 0; count < GENERATED_SCENES; count++) scenes.push(await generateScene(random, thumbnails));
+  for (let count = 0; count < GENERATED_SCENES; count++) scenes.push(await generateScene(random, backdrops));
   for (const photo of photos) {
     const image = await loadImage(photo.file);
     for (let count = 0; count < CUTS_PER_PHOTO; count++) scenes.push(await cutScene(random, photo, image));
   }
   const file = path.join(folder, String(seed).padStart(5, '0'));
-  await writeFile(`${file}.part`, scenes.flatMap((scene) => [scene.rgb, answersFor(scene)]));
+  await writeFile(
+    `${file}.part`,
+    scenes.flatMap((scene) => [scene.rgb, answersFor(scene)]),
+  );
   await rename(`${file}.part`, `${file}.scenes`);
 }
 

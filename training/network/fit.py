@@ -8,23 +8,33 @@ import numpy as np
 import tensorflow as tf
 from model import initial_weights, training_logits
 from optimiser import Optimiser
-from patches import cut_batch, open_shards
+from patches import Place, any_place, cut_batch, open_shards
 
 BATCH = 24
 WARM_UP_STEPS = 100
 REPORT_EVERY = 500
-COVER_WEIGHT = 0.08
+COVER_WEIGHT = 0.04
+# Real photos hold far more clutter for each hole than scenes do, so a peak away from any hole costs extra.
+STRAY_WEIGHT = 1.5
+# Patches with a stray peak this high are shown again later, and fill up to this much of a batch.
+STRAY_PEAK = 0.25
+REPEATS = 5
+REPEAT_DELAY = 600
 # A hole that the patch cuts through cannot be judged, so the outermost cells are not scored.
 EDGE_CELLS = 2
 
 
-def losses(logits: tf.Tensor, answers: tf.Tensor) -> tf.Tensor:
+def judge(logits: tf.Tensor, answers: tf.Tensor) -> tuple[tf.Tensor, tf.Tensor]:
+    """Returns the losses for centres and for cover, and each patch's highest peak away from any hole."""
     inner = slice(EDGE_CELLS, -EDGE_CELLS)
     logits, answers = logits[:, inner, inner], answers[:, inner, inner]
     entropy = tf.nn.sigmoid_cross_entropy_with_logits(answers, logits)
+    peaks = tf.sigmoid(logits[..., 0])
+    away = 1 - answers[..., 1]
     # Weighting by the error keeps the many easy cells from drowning the few hard ones.
-    centre = entropy[..., 0] * tf.abs(tf.sigmoid(logits[..., 0]) - answers[..., 0])
-    return 1000 * tf.stack([tf.reduce_mean(centre), COVER_WEIGHT * tf.reduce_mean(entropy[..., 1])])
+    centre = entropy[..., 0] * tf.abs(peaks - answers[..., 0]) * (1 + STRAY_WEIGHT * away)
+    losses = 1000 * tf.stack([tf.reduce_mean(centre), COVER_WEIGHT * tf.reduce_mean(entropy[..., 1])])
+    return losses, tf.reduce_max(peaks * away, axis=(1, 2))
 
 
 def fit(scenes: Path, out: Path, steps: int, peak_rate: float, seed: int, start: Path | None) -> None:
@@ -35,23 +45,32 @@ def fit(scenes: Path, out: Path, steps: int, peak_rate: float, seed: int, start:
     optimiser = Optimiser(weights)
 
     @tf.function
-    def learn(rgb: tf.Tensor, answers: tf.Tensor, colours: tf.Tensor, rate: tf.Tensor) -> tf.Tensor:
+    def learn(rgb: tf.Tensor, answers: tf.Tensor, colours: tf.Tensor, rate: tf.Tensor) -> tuple[tf.Tensor, tf.Tensor]:
         recoloured = tf.reshape(tf.reshape(tf.cast(rgb, tf.float32), (BATCH, -1, 3)) @ (colours / 127.5), rgb.shape)
         pixels = tf.clip_by_value(recoloured - 1, -1, 1)
         with tf.GradientTape() as tape:
-            loss = losses(training_logits(weights, pixels), tf.cast(answers, tf.float32) / 255)
+            loss, strays = judge(training_logits(weights, pixels), tf.cast(answers, tf.float32) / 255)
         optimiser.apply(tape.gradient(loss, optimiser.weights), rate)
-        return loss
+        return loss, strays
 
+    repeats: list[Place] = []
     began = time.monotonic()
     for first in range(0, steps, REPORT_EVERY):
         shards = open_shards(scenes)
         seen = []
         for step in range(first, min(steps, first + REPORT_EVERY)):
             rate = peak_rate * min((step + 1) / WARM_UP_STEPS, 1, (steps - step) / (0.8 * steps))
-            seen.append(learn(*cut_batch(shards, random, BATCH), tf.constant(rate, tf.float32)).numpy())
+            due = min(REPEATS, len(repeats) - REPEAT_DELAY)
+            places = [repeats.pop(random.integers(len(repeats))) for _ in range(due)]
+            places += [any_place(shards, random) for _ in range(BATCH - len(places))]
+            loss, strays = learn(*cut_batch(places, random), tf.constant(rate, tf.float32))
+            repeats += [place for place, stray in zip(places, strays.numpy(), strict=True) if stray > STRAY_PEAK]
+            seen.append(loss.numpy())
         centre, cover = np.mean(seen, axis=0)
-        print(f"step {step + 1}/{steps}  centre {centre:.3f}  cover {cover:.3f}  {time.monotonic() - began:.0f} s", flush=True)
+        print(
+            f"step {step + 1}/{steps}  centre {centre:.3f}  cover {cover:.3f}  {time.monotonic() - began:.0f} s",
+            flush=True,
+        )
         np.savez(out, **{name: weight.numpy() for name, weight in weights.items()})
 
 

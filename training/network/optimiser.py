@@ -34,4 +34,6 @@ class Optimiser:
                 weight.assign_sub(rate * (orthogonalised(ahead) + WEIGHT_DECAY * weight))
             else:
                 squares = SQUARES_MOMENTUM * self.squares[name] + (1 - SQUARES_MOMENTUM) * gradient**2
-                weight.assign_sub(ADAM_RATE_SHARE * rate * velocity / (tf.sqrt(self.squares[name].assign(squares)) + 1e-9))
+                weight.assign_sub(
+                    ADAM_RATE_SHARE * rate * velocity / (tf.sqrt(self.squares[name].assign(squares)) + 1e-9)
+                )

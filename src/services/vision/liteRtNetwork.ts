@@ -1,10 +1,12 @@
-import { getGlobalLiteRtPromise, loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
+import { Environment, getGlobalLiteRtPromise, loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
 import { TILE_PX, type HoleNetwork } from '@/core/vision/holes/network';
 
 /** The network on LiteRT's WebAssembly runtime, which serves both the browser and Node. */
 export async function liteRtNetwork(wasmFolder: string, model: string | Uint8Array): Promise<HoleNetwork> {
   // The runtime has no setting for its log, but it takes Emscripten's options from this global.
   Object.assign(globalThis, { Module: { print: () => undefined, printErr: () => undefined } });
+  // Nor has it one to skip its search for a GPU, which this network does not need and which warns when it fails.
+  Environment.create = async () => new Environment({ webGpuDevice: null });
   await (getGlobalLiteRtPromise() ?? loadLiteRt(wasmFolder));
   const compiled = await loadAndCompile(model, { accelerator: 'wasm' });
   const network: HoleNetwork = {

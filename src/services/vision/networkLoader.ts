@@ -10,7 +10,8 @@ export function networkLoader(load: () => Promise<HoleNetwork>): () => Promise<H
     return {
       run(rgba) {
         // The phone's runtime would silently answer for the previous tile.
-        if (rgba.length !== 4 * TILE_PX ** 2) return Promise.reject(new Error(`A tile is ${TILE_PX} px square`));
+        if (rgba.length !== 4 * TILE_PX ** 2)
+          return Promise.reject(new Error(`A tile is ${TILE_PX} px square`));
         const answers = last.then(() => network.run(rgba));
         last = answers.catch(() => undefined);
         return answers;

@@ -29,7 +29,12 @@ export const middleOf = (column: number, row: number): Point => ({
   y: (row + 0.5) * CELL_PX,
 });
 
-export function cellAt({ columns, rows, values }: AnswerMap, column: number, row: number, channel: Channel): number {
+export function cellAt(
+  { columns, rows, values }: AnswerMap,
+  column: number,
+  row: number,
+  channel: Channel,
+): number {
   if (column < 0 || row < 0 || column >= columns || row >= rows) return 0;
   return values[2 * (row * columns + column) + channel] ?? 0;
 }
@@ -41,8 +46,10 @@ export function answerAt(map: AnswerMap, { x, y }: Point, channel: Channel): num
   const column = Math.floor(across);
   const row = Math.floor(down);
   const right = across - column;
-  const upper = cellAt(map, column, row, channel) * (1 - right) + cellAt(map, column + 1, row, channel) * right;
-  const lower = cellAt(map, column, row + 1, channel) * (1 - right) + cellAt(map, column + 1, row + 1, channel) * right;
+  const upper =
+    cellAt(map, column, row, channel) * (1 - right) + cellAt(map, column + 1, row, channel) * right;
+  const lower =
+    cellAt(map, column, row + 1, channel) * (1 - right) + cellAt(map, column + 1, row + 1, channel) * right;
   return upper + (lower - upper) * (down - row);
 }
 

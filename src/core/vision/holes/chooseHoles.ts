@@ -43,7 +43,12 @@ export function chooseHoles(
   allowed: (point: Point) => boolean,
   shotsFired?: number,
 ): FoundHole[] {
-  const candidates = peaks.map(({ x, y, height }) => ({ x, y, confidence: confidenceOf(height), estimated: false }));
+  const candidates = peaks.map(({ x, y, height }) => ({
+    x,
+    y,
+    confidence: confidenceOf(height),
+    estimated: false,
+  }));
   const likely = candidates.filter(({ confidence }) => confidence >= REPORTED_FROM);
   if (!shotsFired) return likely;
   if (likely.length >= shotsFired)

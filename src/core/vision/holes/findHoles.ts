@@ -15,13 +15,20 @@ const SECOND_LOOK_TILES = 2;
 const letScreenUpdate = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
 
 /** Finds bullet holes, most certain first. Throws a sentence for the user when the search is past a limit. */
-export async function findHoles(photo: Photo, network: HoleNetwork, search: HoleSearch): Promise<FoundHole[]> {
+export async function findHoles(
+  photo: Photo,
+  network: HoleNetwork,
+  search: HoleSearch,
+): Promise<FoundHole[]> {
   const area = searchAreaOf(photo, search);
   const peaksIn = (map: AnswerMap): Peak[] => findPeaks(map).filter(area.includes);
   const map = emptyMap(area);
   const tiles = tilesOver(area);
   for (const [index, tile] of tiles.entries()) {
-    const { rgba } = await photo.render(chain(area.fromPhoto, translation(-tile.origin.x, -tile.origin.y)), TILE);
+    const { rgba } = await photo.render(
+      chain(area.fromPhoto, translation(-tile.origin.x, -tile.origin.y)),
+      TILE,
+    );
     pasteTile(map, tile, await network.run(rgba));
     search.onProgress?.((index + 1) / (tiles.length + SECOND_LOOK_TILES));
     await letScreenUpdate();

@@ -28,7 +28,11 @@ function peakAt(map: AnswerMap, column: number, row: number): Peak | null {
   const across = summit(near(-1, 0), height, near(1, 0));
   const down = summit(near(0, -1), height, near(0, 1));
   const { x, y } = middleOf(column, row);
-  return { x: x + across.shift * CELL_PX, y: y + down.shift * CELL_PX, height: height + across.rise + down.rise };
+  return {
+    x: x + across.shift * CELL_PX,
+    y: y + down.shift * CELL_PX,
+    height: height + across.rise + down.rise,
+  };
 }
 
 /** Likely centres of shots, highest first. */

@@ -18,7 +18,11 @@ export interface FittedShot extends Point {
 }
 
 /** The cells within a radius of a point, each with its share inside that circle. */
-function forDisc(centre: Point, radius: number, visit: (column: number, row: number, share: number) => void): void {
+function forDisc(
+  centre: Point,
+  radius: number,
+  visit: (column: number, row: number, share: number) => void,
+): void {
   const first = (at: number): number => Math.floor((at - radius) / CELL_PX);
   const last = (at: number): number => Math.floor((at + radius) / CELL_PX);
   for (let row = first(centre.y); row <= last(centre.y); row++)
@@ -55,7 +59,8 @@ export function fitShotBeside(map: AnswerMap, shot: Point, known: Point[]): Fitt
       gained += Math.max(0, share - (explained.get(down * map.columns + across) ?? 0)) * (2 * cover - 1);
     });
     const support = gained / DISC_CELLS + CENTRE_WEIGHT * answerAt(map, centre, CENTRE);
-    if (inside / DISC_CELLS >= LEAST_INSIDE && support > (best?.support ?? LEAST_SUPPORT)) best = { ...centre, support };
+    if (inside / DISC_CELLS >= LEAST_INSIDE && support > (best?.support ?? LEAST_SUPPORT))
+      best = { ...centre, support };
   });
   return best;
 }

@@ -60,20 +60,34 @@ export async function drawViews(photo: Photo, photoToArea: Matrix, spots: Point[
   for (const { corner, fromArea } of spots.flatMap(cropsOf)) {
     const { rgba } = await photo.render(chain(photoToArea, fromArea), { width: CROP_PX, height: CROP_PX });
     for (let y = 0; y < CROP_PX; y++)
-      tile.set(rgba.subarray(4 * y * CROP_PX, 4 * (y + 1) * CROP_PX), 4 * ((corner.y + y) * TILE_PX + corner.x));
+      tile.set(
+        rgba.subarray(4 * y * CROP_PX, 4 * (y + 1) * CROP_PX),
+        4 * ((corner.y + y) * TILE_PX + corner.x),
+      );
   }
   return tile;
 }
 
 /** Averages the answers for a tile of views into the map. `weights` holds each cell's weight of views so far. */
-export function blendViews(map: AnswerMap, weights: Map<number, number>, spots: Point[], answers: Float32Array): void {
+export function blendViews(
+  map: AnswerMap,
+  weights: Map<number, number>,
+  spots: Point[],
+  answers: Float32Array,
+): void {
   const seen = tileMap(answers);
   const reach = TRUSTED_PX / CELL_PX;
   spots.forEach((spot, place) => {
-    const toTile = cropsOf(spot, place).map(({ corner, fromArea }) => chain(fromArea, translation(corner.x, corner.y)));
+    const toTile = cropsOf(spot, place).map(({ corner, fromArea }) =>
+      chain(fromArea, translation(corner.x, corner.y)),
+    );
     const [middleColumn, middleRow] = [Math.floor(spot.x / CELL_PX), Math.floor(spot.y / CELL_PX)];
     for (let row = Math.max(0, middleRow - reach); row <= Math.min(map.rows - 1, middleRow + reach); row++)
-      for (let column = Math.max(0, middleColumn - reach); column <= Math.min(map.columns - 1, middleColumn + reach); column++) {
+      for (
+        let column = Math.max(0, middleColumn - reach);
+        column <= Math.min(map.columns - 1, middleColumn + reach);
+        column++
+      ) {
         const point = middleOf(column, row);
         // Fading out leaves no step in the map that could pass for a peak.
         const trust = Math.min(1, 2 * (1 - distance(point, spot) / TRUSTED_PX));
@@ -84,7 +98,8 @@ export function blendViews(map: AnswerMap, weights: Map<number, number>, spots: 
         const inViews = toTile.map((transform) => project(transform, point));
         for (const channel of [CENTRE, COVER] as const) {
           const sum = inViews.reduce((total, at) => total + answerAt(seen, at, channel), 0);
-          map.values[2 * cell + channel] = ((map.values[2 * cell + channel] ?? 0) * before + trust * sum) / after;
+          map.values[2 * cell + channel] =
+            ((map.values[2 * cell + channel] ?? 0) * before + trust * sum) / after;
         }
         weights.set(cell, after);
       }
