@@ -5,5 +5,8 @@ export const KNOWN_LENGTH_IN = { min: 0.1, max: 48 };
 export const MIN_HANDLE_GAP_PX = 50;
 export const MAX_AIMS = 25;
 export const MAX_HOLES = 500;
-export const MAX_PHOTO_PIXELS = 64_500_000;
+/** Sensors sold as 64 MP have a little more. */
+export const MAX_PHOTO_PIXELS = 2 ** 26;
+/** The app keeps a larger photo shrunk to this, which a phone can hold in memory. */
+export const STORED_PHOTO_PIXELS = 16_500_000;
 export const MAX_PHOTO_BYTES = 200 * 1024 * 1024;

@@ -41,6 +41,19 @@ const bullLoadSchema = z.object({
 });
 export type BullLoad = z.infer<typeof bullLoadSchema>;
 
+/** What the user marked in Manual calibration, in pixels of the photo. */
+const markingsSchema = z.object({
+  ends: z.tuple([pointSchema, pointSchema]),
+  lengthIn: z.number().positive().nullable(),
+  aims: z.array(pointSchema).max(MAX_AIMS),
+  /** The clockwise turn, in degrees, that makes the photo level. */
+  turnDeg: z.number(),
+  corners: z.array(pointSchema).length(4).nullable(),
+  /** With the corners, this gives the scale and removes perspective. */
+  sheetIn: z.object({ width: z.number().positive(), height: z.number().positive() }).nullable(),
+});
+export type Markings = z.infer<typeof markingsSchema>;
+
 /** How far an unsaved target has come. */
 const progressSchema = z.object({
   /** The installation that will analyse the photo once it is online. */
@@ -81,6 +94,7 @@ export const targetSchema = baseSchema.extend({
     .object({ value: z.number().positive(), source: z.enum(['edges', 'remembered', 'confirmed']) })
     .nullable()
     .default(null),
+  markings: markingsSchema.nullable().default(null),
   poaX: z.number(),
   poaY: z.number(),
   /** Every aim on the sheet. When empty, the only aim is (poaX, poaY). */
@@ -102,7 +116,7 @@ export const targetSchema = baseSchema.extend({
 export type Target = z.infer<typeof targetSchema>;
 
 /** A whole sheet being worked on. Saving turns it into one target for each group. */
-export type Worksheet = Target & { progress: Progress };
+export type Worksheet = Target & { progress: Progress; photoId: string };
 
 export interface TargetFilter {
   firearmId?: string;
