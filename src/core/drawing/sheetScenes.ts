@@ -12,7 +12,7 @@ import type { Shot, Target, Worksheet } from '@/types/target.types';
 /** Round a group, in bullet diameters. */
 const GROUP_MARGIN = 2.5;
 
-const photoSizeOf = ({ photoSize }: Target): Size => photoSize ?? { width: 1, height: 1 };
+export const photoSizeOf = ({ photoSize }: Target): Size => photoSize ?? { width: 1, height: 1 };
 
 export const isDoubtful = ({ confidence, estimated, bullUncertain }: Shot): boolean =>
   estimated || bullUncertain || (confidence !== null && confidence < DOUBTFUL_BELOW);

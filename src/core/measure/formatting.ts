@@ -35,3 +35,5 @@ export function readings(inches: number | null, distanceYd: number, units: Units
   const side = SIDES[axis][inches < 0 ? 1 : 0];
   return texts.map((text) => (parseFloat(text) === 0 ? text : `${text} ${side}`));
 }
+
+export const percent = (share: number): string => `${trimmed(share * 100, 1)}%`;
