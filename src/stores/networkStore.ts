@@ -7,7 +7,8 @@ interface Network {
   backendUnreachable: boolean;
 }
 
-export const useNetwork = create<Network>(() => ({ connected: true, backendUnreachable: false }));
+/** Offline until netinfo answers, so that nothing starts on a guess. */
+export const useNetwork = create<Network>(() => ({ connected: false, backendUnreachable: false }));
 
 export const isOnline = ({ connected, backendUnreachable }: Network): boolean =>
   connected && !backendUnreachable;

@@ -57,7 +57,7 @@ export function cornersInOrder(markings: Pick<Markings, 'corners' | 'turnDeg'>):
 }
 
 /** The mean lengths of the outline's level and upright sides, in pixels. */
-export function outlineSize(corners: readonly Point[]): Size {
+function outlineSize(corners: readonly Point[]): Size {
   const side = (from: number): number => distance(corners[from]!, corners[(from + 1) % 4]!);
   return { width: (side(0) + side(2)) / 2, height: (side(1) + side(3)) / 2 };
 }
@@ -69,8 +69,18 @@ export interface MarkingProblem {
   problem: string;
 }
 
-function fromCorners(corners: Point[], sheetIn: Size): Flattening | MarkingProblem {
+/** Past this ratio of its sides, a sheet's shape shows which way it lies at any usable tilt. */
+const PLAINLY_OBLONG = 1.25;
+
+/** Turns the size a quarter when the outline plainly lies the other way, as with Letter on its side. */
+function laidLike(seen: Size, { width, height }: Size): Size {
+  const oblong = Math.max(width / height, height / width) > PLAINLY_OBLONG;
+  return oblong && seen.width > seen.height !== width > height ? { width: height, height: width } : { width, height };
+}
+
+function fromCorners(corners: Point[], size: Size): Flattening | MarkingProblem {
   const seen = outlineSize(corners);
+  const sheetIn = laidLike(seen, size);
   const pxPerInch = Math.sqrt((seen.width * seen.height) / (sheetIn.width * sheetIn.height));
   const flat = cornersOf({ width: sheetIn.width * pxPerInch, height: sheetIn.height * pxPerInch });
   const photoToSheet = Math.min(seen.width, seen.height) >= MIN_HANDLE_GAP_PX && fitHomography(corners, flat);
@@ -100,4 +110,10 @@ export function calibrationFrom(markings: Markings): Calibration | MarkingProble
     region: corners?.map(flat) ?? null,
     aims: markings.aims.map(flat),
   };
+}
+
+/** The nearest turn that makes the line between the handles level or upright. */
+export function turnToHandles({ ends: [from, to], turnDeg }: Markings): number {
+  const slopeDeg = (Math.atan2(to.y - from.y, to.x - from.x) * 180) / Math.PI;
+  return Math.round((slopeDeg + turnDeg) / 90) * 90 - slopeDeg;
 }

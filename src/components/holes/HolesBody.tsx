@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { CanvasScreen } from '@/components/canvas/CanvasScreen';
+import { PhotoCanvas } from '@/components/canvas/PhotoCanvas';
+import { Button } from '@/components/shared/Button';
+import { IconButton } from '@/components/shared/IconButton';
+import { Pill } from '@/components/shared/Pill';
+import { resultScene, sheetScene } from '@/core/drawing/sheetScenes';
+import { hasSeveralBulls } from '@/core/worksheet/bulls';
+import { groupsOf } from '@/core/worksheet/groups';
+import { useHoleEditing } from '@/hooks/analyze/useHoleEditing';
+import { useMaterials } from '@/hooks/analyze/useMaterials';
+import { useSheetContext } from '@/hooks/analyze/useSheetContext';
+import { useSheetSteps } from '@/hooks/analyze/useSheetSteps';
+import { redo, undo } from '@/stores/sheets/openSheets';
+import type { OpenSheet } from '@/stores/sheets/openSheets';
+import { CountAdvice } from './CountAdvice';
+import { HoleList } from './HoleList';
+import { HoleReadouts } from './HoleReadouts';
+import { ShotMenu } from './ShotMenu';
+
+export function HolesBody({ open }: { open: OpenSheet }): ReactElement {
+  const { sheet, past, future, searching, problem } = open;
+  const { photoId } = sheet;
+  const materials = useMaterials(sheet);
+  const { goTo } = useSheetSteps(photoId);
+  const [dialog, setDialog] = useState<'list' | number | null>(null);
+  const { shown, edit, onTap, gripAt } = useHoleEditing(open, setDialog);
+  const groups = groupsOf(shown);
+  const fault = materials.problem ?? problem;
+  const close = (): void => setDialog(null);
+
+  return (
+    <CanvasScreen
+      context={useSheetContext(sheet)}
+      title="Holes"
+      tools={
+        <>
+          {hasSeveralBulls(sheet) && <Button look="link" label="Bulls" onPress={() => goTo('Bulls')} />}
+          <IconButton icon="format-list-numbered" label="List of holes" onPress={() => setDialog('list')} />
+        </>
+      }
+      footer={<><HoleReadouts sheet={shown} groups={groups} searching={searching} /><CountAdvice sheet={sheet} searching={searching !== null} edit={edit} /></>}
+      mainAction={<Button label="Analyze" disabled={sheet.shots.length === 0} onPress={() => goTo('Results')} />}
+    >
+      <PhotoCanvas
+        scene={sheetScene(shown)}
+        materials={materials}
+        closeUp={resultScene(shown, groups).frame}
+        onTap={onTap}
+        gripAt={gripAt}
+        overlay={!!fault && <Pill tone="caution" text={`${fault.replace(/\.$/, '')}. Tap each hole to mark it.`} />}
+        buttons={
+          <>
+            <IconButton floating icon="undo" label="Undo" disabled={past.length === 0} onPress={() => undo(photoId)} />
+            <IconButton floating icon="redo" label="Redo" disabled={future.length === 0} onPress={() => redo(photoId)} />
+          </>
+        }
+      />
+      {dialog === 'list' && <HoleList sheet={sheet} edit={edit} onChoose={setDialog} onClose={close} />}
+      {typeof dialog === 'number' && <ShotMenu sheet={sheet} index={dialog} edit={edit} onClose={close} />}
+    </CanvasScreen>
+  );
+}
