@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
+import { useWaitingDrafts } from '@/hooks/analyze/useWaitingDrafts';
 import { watchNetwork } from '@/stores/networkStore';
 
 /** What goes on for as long as the app is open, whichever screen shows. */
 export function BackgroundWork(): null {
   useEffect(() => watchNetwork(), []);
+  useWaitingDrafts();
   return null;
 }

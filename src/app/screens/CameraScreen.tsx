@@ -14,5 +14,9 @@ export function CameraScreen(): ReactElement {
     setAttempt(attempt + 1);
   };
   if (allowed === null) return <Screen title="New target" />;
-  return allowed && fault === null ? <Viewfinder onFault={setFault} /> : <NoCamera fault={fault} onRetry={retry} />;
+  return allowed && fault === null ? (
+    <Viewfinder onFault={setFault} />
+  ) : (
+    <NoCamera fault={fault} onRetry={retry} />
+  );
 }

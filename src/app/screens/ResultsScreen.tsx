@@ -4,5 +4,7 @@ import { ResultsBody } from '@/components/results/ResultsBody';
 import type { ScreenProps } from '@/types/navigation.types';
 
 export function ResultsScreen({ route: { params } }: ScreenProps<'Results'>): ReactElement {
-  return <SheetGate sheetId={params.sheetId}>{(open) => <ResultsBody open={open} bull={params.bull} />}</SheetGate>;
+  return (
+    <SheetGate sheetId={params.sheetId}>{(open) => <ResultsBody open={open} bull={params.bull} />}</SheetGate>
+  );
 }

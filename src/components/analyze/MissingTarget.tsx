@@ -6,7 +6,13 @@ import { Screen } from '@/components/shared/Screen';
 export function MissingTarget({ gone }: { gone: boolean }): ReactElement {
   return (
     <Screen title="Target">
-      {gone && <EmptyState icon="delete-outline" title="This target was deleted" message="Go back to see the others." />}
+      {gone && (
+        <EmptyState
+          icon="delete-outline"
+          title="This target was deleted"
+          message="Go back to see the others."
+        />
+      )}
     </Screen>
   );
 }

@@ -5,7 +5,8 @@ import { EmptyState } from '@/components/shared/EmptyState';
 import { Screen } from '@/components/shared/Screen';
 import { PickButton } from './PickButton';
 
-const WHY = 'The app measures a group from a photo of the target, so it needs the camera. Photos stay on this device unless you sign in.';
+const WHY =
+  'The app measures a group from a photo of the target, so it needs the camera. Photos stay on this device unless you sign in.';
 const IN_BROWSER = ' Allow it in the site settings, beside the address bar.';
 
 /** `fault` is why an allowed camera did not start. */

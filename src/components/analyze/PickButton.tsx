@@ -12,6 +12,12 @@ interface Props {
 export function PickButton({ look, opens }: Props): ReactElement {
   const start = useStartSheet(opens);
   return (
-    <Button look={look} icon="photo-library" label="Pick from library" busy={start.busy} onPress={() => start.run(pickPhoto)} />
+    <Button
+      look={look}
+      icon="photo-library"
+      label="Pick from library"
+      busy={start.busy}
+      onPress={() => start.run(pickPhoto)}
+    />
   );
 }

@@ -23,7 +23,12 @@ export function Viewfinder({ onFault }: { onFault: (message: string) => void }):
   const shoot = (): Promise<void> => start.run(async () => camera.current && takePhoto(camera.current));
   const controls = (
     <Row style={styles.controls}>
-      <IconButton floating icon="photo-library" label="Pick from library" onPress={() => start.run(pickPhoto)} />
+      <IconButton
+        floating
+        icon="photo-library"
+        label="Pick from library"
+        onPress={() => start.run(pickPhoto)}
+      />
       <Touchable aria-label="Take photo" disabled={!ready} onPress={shoot} style={styles.shutter}>
         {start.busy && <ActivityIndicator aria-label="Keeping the photo" color={palette.navy} />}
       </Touchable>

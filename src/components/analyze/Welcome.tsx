@@ -34,4 +34,6 @@ export function Welcome(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ sample: { width: THUMBNAIL, height: THUMBNAIL, borderRadius: radius.pill } });
+const styles = StyleSheet.create({
+  sample: { width: THUMBNAIL, height: THUMBNAIL, borderRadius: radius.pill },
+});

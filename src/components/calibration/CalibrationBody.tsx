@@ -39,7 +39,14 @@ export function CalibrationBody({ sheet }: { sheet: Worksheet }): ReactElement {
   const { markings, mark, step, problem, next } = controls;
   const ofStep: Record<MarkingStep, ReactElement> = {
     scale: <KnownLength {...controls} />,
-    aim: <Toggle label="Several bulls" detail="Tap each aim in turn" value={controls.severalAims} onChange={controls.setSeveralAims} />,
+    aim: (
+      <Toggle
+        label="Several bulls"
+        detail="Tap each aim in turn"
+        value={controls.severalAims}
+        onChange={controls.setSeveralAims}
+      />
+    ),
     level: <LevelControls {...controls} />,
     edges: <EdgeControls {...controls} photoSize={photoSizeOf(sheet)} />,
   };
@@ -47,7 +54,12 @@ export function CalibrationBody({ sheet }: { sheet: Worksheet }): ReactElement {
     <CanvasScreen
       context={useSheetContext(sheet)}
       title="Manual calibration"
-      mainAction={<Button label={markings.aims.length || step === 'aim' ? 'Find holes' : 'Next: point of aim'} onPress={next} />}
+      mainAction={
+        <Button
+          label={markings.aims.length || step === 'aim' ? 'Find holes' : 'Next: point of aim'}
+          onPress={next}
+        />
+      }
       footer={
         <>
           <Segments label="Step" options={STEPS} value={step} onChange={controls.setStep} />
@@ -65,13 +77,20 @@ export function CalibrationBody({ sheet }: { sheet: Worksheet }): ReactElement {
         gripAt={controls.gripAt}
         overlay={
           <>
-            {sheet.progress.marks === 'not-found' && !sheet.calibrated && <Pill tone="caution" text={MARKS_NOT_FOUND} />}
+            {sheet.progress.marks === 'not-found' && !sheet.calibrated && (
+              <Pill tone="caution" text={MARKS_NOT_FOUND} />
+            )}
             {!!materials.problem && <Pill tone="bad" text={materials.problem} />}
             <Pill tone="main" icon="arrow-upward" text="Up" />
           </>
         }
         buttons={
-          <IconButton floating icon="rotate-right" label="Rotate a quarter turn" onPress={() => mark({ turnDeg: (markings.turnDeg + 90) % 360 })} />
+          <IconButton
+            floating
+            icon="rotate-right"
+            label="Rotate a quarter turn"
+            onPress={() => mark({ turnDeg: (markings.turnDeg + 90) % 360 })}
+          />
         }
       />
     </CanvasScreen>

@@ -27,7 +27,11 @@ function choiceFor(size: Size | null): SizeChoice {
   return size ? (paperSchema.options.find(matches) ?? 'other') : 'unknown';
 }
 
-export function EdgeControls({ markings, mark, photoSize }: MarkingControls & { photoSize: Size }): ReactElement {
+export function EdgeControls({
+  markings,
+  mark,
+  photoSize,
+}: MarkingControls & { photoSize: Size }): ReactElement {
   const { corners, sheetIn } = markings;
   const [choice, setChoice] = useState(() => choiceFor(sheetIn));
   const [sides, setSides] = useState({ width: sheetIn?.width ?? null, height: sheetIn?.height ?? null });
@@ -56,8 +60,18 @@ export function EdgeControls({ markings, mark, photoSize }: MarkingControls & { 
       )}
       {corners && choice === 'other' && (
         <FieldRow>
-          <LengthField grow label="Width" inches={sides.width} onChange={(width) => take('other', { ...sides, width })} />
-          <LengthField grow label="Height" inches={sides.height} onChange={(height) => take('other', { ...sides, height })} />
+          <LengthField
+            grow
+            label="Width"
+            inches={sides.width}
+            onChange={(width) => take('other', { ...sides, width })}
+          />
+          <LengthField
+            grow
+            label="Height"
+            inches={sides.height}
+            onChange={(height) => take('other', { ...sides, height })}
+          />
         </FieldRow>
       )}
     </>

@@ -14,12 +14,25 @@ export function LevelControls({ markings, mark }: MarkingControls): ReactElement
   const { turnDeg } = markings;
   return (
     <Row>
-      <IconButton icon="rotate-left" label="Turn left a little" onPress={() => mark({ turnDeg: turnDeg - NUDGE_DEG })} />
+      <IconButton
+        icon="rotate-left"
+        label="Turn left a little"
+        onPress={() => mark({ turnDeg: turnDeg - NUDGE_DEG })}
+      />
       <Txt look="strong" centred style={styles.angle}>
         {trimmed(turnDeg, 1)}°
       </Txt>
-      <IconButton icon="rotate-right" label="Turn right a little" onPress={() => mark({ turnDeg: turnDeg + NUDGE_DEG })} />
-      <Button grow look="secondary" label="Level to the handles" onPress={() => mark({ turnDeg: turnToHandles(markings) })} />
+      <IconButton
+        icon="rotate-right"
+        label="Turn right a little"
+        onPress={() => mark({ turnDeg: turnDeg + NUDGE_DEG })}
+      />
+      <Button
+        grow
+        look="secondary"
+        label="Level to the handles"
+        onPress={() => mark({ turnDeg: turnToHandles(markings) })}
+      />
     </Row>
   );
 }

@@ -57,7 +57,12 @@ export function CanvasScreen({ context, title, tools, footer, mainAction, childr
   );
 }
 
-const column = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: space.m } as const;
+const column = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+  paddingHorizontal: space.m,
+} as const;
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.offWhite },

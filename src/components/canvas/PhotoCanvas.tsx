@@ -31,7 +31,15 @@ interface Props {
 
 const BUTTON_ZOOM = 3;
 
-function Viewer({ scene, materials, onTap, gripAt, closeUp, buttons, size }: Props & { size: Size }): ReactElement {
+function Viewer({
+  scene,
+  materials,
+  onTap,
+  gripAt,
+  closeUp,
+  buttons,
+  size,
+}: Props & { size: Size }): ReactElement {
   const whole = fitting(scene.frame, size);
   const [chosen, setChosen] = useState<Viewpoint | null>(null);
   const [magnified, setMagnified] = useState<Point | null>(null);
@@ -58,7 +66,12 @@ function Viewer({ scene, materials, onTap, gripAt, closeUp, buttons, size }: Pro
       <View style={styles.buttons}>
         {buttons}
         {view.zoom > whole.zoom * 1.05 ? (
-          <IconButton floating icon="zoom-out-map" label="Show the whole sheet" onPress={() => setChosen(null)} />
+          <IconButton
+            floating
+            icon="zoom-out-map"
+            label="Show the whole sheet"
+            onPress={() => setChosen(null)}
+          />
         ) : (
           <IconButton floating icon="zoom-in" label="Zoom in" onPress={zoomIn} />
         )}
@@ -81,5 +94,12 @@ export function PhotoCanvas(props: Props): ReactElement {
 const styles = StyleSheet.create({
   canvas: { flex: 1, minHeight: 80, overflow: 'hidden', backgroundColor: palette.deepNavy },
   buttons: { position: 'absolute', right: space.s, bottom: space.s, gap: space.s, pointerEvents: 'box-none' },
-  overlay: { position: 'absolute', left: space.s, top: space.s, right: space.s, gap: space.xs, pointerEvents: 'none' },
+  overlay: {
+    position: 'absolute',
+    left: space.s,
+    top: space.s,
+    right: space.s,
+    gap: space.xs,
+    pointerEvents: 'none',
+  },
 });

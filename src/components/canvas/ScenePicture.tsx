@@ -24,7 +24,8 @@ function Painting({ scene, materials: { photo, font }, view, size, magnified }: 
       createPicture((canvas) => {
         const placing = toScreen(view, size);
         paintScene(canvas, scene, placing, { photo, font });
-        if (magnified) paintMagnifier(canvas, scene, placing, { photo, font }, { at: magnified, screen: size });
+        if (magnified)
+          paintMagnifier(canvas, scene, placing, { photo, font }, { at: magnified, screen: size });
       }, size),
     [scene, photo, font, view, size, magnified],
   );
@@ -40,7 +41,15 @@ function MarkNames({ scene, view, size }: Props): ReactElement[] {
     const { x, y } = project(toScreen(view, size), mark.at);
     const radius = radiusOnScreen(mark, view.zoom);
     const box = { left: x - radius, top: y - radius, width: 2 * radius, height: 2 * radius };
-    return <View key={`${mark.name} ${mark.tag ?? x}`} accessible role="img" aria-label={mark.name} style={[styles.name, box]} />;
+    return (
+      <View
+        key={`${mark.name} ${mark.tag ?? x}`}
+        accessible
+        role="img"
+        aria-label={mark.name}
+        style={[styles.name, box]}
+      />
+    );
   });
 }
 

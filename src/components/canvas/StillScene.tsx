@@ -18,7 +18,9 @@ export function StillScene({ scene, materials, height }: Props): ReactElement {
   const [size, onLayout] = useLayoutSize();
   return (
     <View onLayout={onLayout} style={[styles.frame, { height }]}>
-      {size && <ScenePicture scene={scene} materials={materials} view={fitting(scene.frame, size)} size={size} />}
+      {size && (
+        <ScenePicture scene={scene} materials={materials} view={fitting(scene.frame, size)} size={size} />
+      )}
     </View>
   );
 }

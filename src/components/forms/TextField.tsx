@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { Txt } from '@/components/shared/Txt';
@@ -11,6 +11,8 @@ import type { FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   unit?: string;
+  /** An icon button, inside the box. */
+  action?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -21,6 +23,7 @@ export function TextField({
   hint,
   grow,
   unit,
+  action,
   onBlur,
   ...input
 }: TextFieldProps): ReactElement {
@@ -42,6 +45,7 @@ export function TextField({
           style={[styles.input, input.multiline && styles.multiline]}
         />
         {!!unit && <Txt style={styles.unit}>{unit}</Txt>}
+        {!!action && <View style={styles.action}>{action}</View>}
       </View>
     </Field>
   );
@@ -60,5 +64,6 @@ const styles = StyleSheet.create({
   multiline: { minHeight: 2 * CONTROL_HEIGHT, paddingVertical: space.m, textAlignVertical: 'top' },
   focused: { borderColor: palette.deepAqua, boxShadow: `0 0 0 1px ${palette.deepAqua}` },
   invalid: { borderColor: palette.deepRed },
+  action: { marginRight: -space.s },
   unit: { color: palette.deepGrey },
 });

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/shared/Card';
 import { Txt } from '@/components/shared/Txt';
-import { aimPicture, edgesPicture, ringsPicture, scalePicture, sizesPicture, touchingPicture } from './GuidePictures';
+import {
+  aimPicture,
+  edgesPicture,
+  ringsPicture,
+  scalePicture,
+  sizesPicture,
+  touchingPicture,
+} from './GuidePictures';
 
 const TOPICS: { title: string; picture?: ReactElement; lines: string[] }[] = [
   {

@@ -21,7 +21,17 @@ function Paper({ children, turn = 0 }: { children: ReactNode; turn?: number }): 
   );
 }
 
-function Label({ x, y, text, colour = navy }: { x: number; y: number; text: string; colour?: string }): ReactElement {
+function Label({
+  x,
+  y,
+  text,
+  colour = navy,
+}: {
+  x: number;
+  y: number;
+  text: string;
+  colour?: string;
+}): ReactElement {
   return (
     <Text x={x} y={y} fill={colour} fontFamily={faces.bold} fontSize={13} textAnchor="middle">
       {text}
@@ -29,7 +39,17 @@ function Label({ x, y, text, colour = navy }: { x: number; y: number; text: stri
   );
 }
 
-function Cross({ x, y, ring, colour }: { x: number; y: number; ring?: boolean; colour: string }): ReactElement {
+function Cross({
+  x,
+  y,
+  ring,
+  colour,
+}: {
+  x: number;
+  y: number;
+  ring?: boolean;
+  colour: string;
+}): ReactElement {
   return (
     <G stroke={colour} strokeWidth={2.5} fill="none">
       {ring && <Circle cx={x} cy={y} r={13} />}
@@ -38,11 +58,31 @@ function Cross({ x, y, ring, colour }: { x: number; y: number; ring?: boolean; c
   );
 }
 
-function Hole({ x, y, ring, dashed }: { x: number; y: number; ring?: string; dashed?: boolean }): ReactElement {
+function Hole({
+  x,
+  y,
+  ring,
+  dashed,
+}: {
+  x: number;
+  y: number;
+  ring?: string;
+  dashed?: boolean;
+}): ReactElement {
   return (
     <G>
       <Circle cx={x} cy={y} r={8} fill={navy} />
-      {!!ring && <Circle cx={x} cy={y} r={12} fill="none" stroke={ring} strokeWidth={2.5} strokeDasharray={dashed ? '4 3' : undefined} />}
+      {!!ring && (
+        <Circle
+          cx={x}
+          cy={y}
+          r={12}
+          fill="none"
+          stroke={ring}
+          strokeWidth={2.5}
+          strokeDasharray={dashed ? '4 3' : undefined}
+        />
+      )}
     </G>
   );
 }
@@ -67,7 +107,13 @@ export const aimPicture = (
 
 export const edgesPicture = (
   <Paper>
-    <Path d="M92 20 214 26 226 110 78 106Z" fill="none" stroke={deepAqua} strokeWidth={2} strokeDasharray="5 4" />
+    <Path
+      d="M92 20 214 26 226 110 78 106Z"
+      fill="none"
+      stroke={deepAqua}
+      strokeWidth={2}
+      strokeDasharray="5 4"
+    />
     <Cross ring x={92} y={20} colour={deepOrange} />
     <Cross ring x={214} y={26} colour={deepOrange} />
     <Cross ring x={226} y={110} colour={deepOrange} />

@@ -19,11 +19,17 @@ interface Props {
 /** The ways to make holes and shots agree. The app never takes one by itself. */
 function remediesFor(sheet: Worksheet): [string, SheetChange][] {
   const { holes, missing, surplus } = tallyOf(sheet);
-  const recount = (change: SheetChange): [string, SheetChange] => [`Set shots fired to ${tallyOf(change(sheet)).fired}`, change];
+  const recount = (change: SheetChange): [string, SheetChange] => [
+    `Set shots fired to ${tallyOf(change(sheet)).fired}`,
+    change,
+  ];
   if (holes === 0) return [];
   if (surplus > 0) {
     const droppable = leastCertainSurplus(sheet).length > 0;
-    return [recount(raiseShotsFired), ...(droppable ? [['Drop the least certain', dropLeastCertain] as [string, SheetChange]] : [])];
+    return [
+      recount(raiseShotsFired),
+      ...(droppable ? [['Drop the least certain', dropLeastCertain] as [string, SheetChange]] : []),
+    ];
   }
   return missing > 0 ? [[`Mark ${missing} off the paper`, markRestOffPaper], recount(lowerShotsFired)] : [];
 }
@@ -31,7 +37,9 @@ function remediesFor(sheet: Worksheet): [string, SheetChange][] {
 function hintFor({ shots }: Worksheet): string {
   const doubtful = shots.filter(isDoubtful).length;
   if (shots.length === 0) return 'Tap each hole to mark it.';
-  return doubtful ? `Check the ${plural(doubtful, 'dashed hole')}. Tap one to remove it.` : 'Tap to add or remove a hole. Hold one to move it, or for more.';
+  return doubtful
+    ? `Check the ${plural(doubtful, 'dashed hole')}. Tap one to remove it.`
+    : 'Tap to add or remove a hole. Hold one to move it, or for more.';
 }
 
 export function CountAdvice({ sheet, searching, edit }: Props): ReactElement {

@@ -46,7 +46,11 @@ export function HoleList({ sheet, edit, onChoose, onClose }: Props): ReactElemen
                 {joinParts(across, up)}
               </Txt>
             </Touchable>
-            <IconButton icon="delete-outline" label={`Remove hole ${index + 1}`} onPress={() => edit((now) => removeShot(now, index))} />
+            <IconButton
+              icon="delete-outline"
+              label={`Remove hole ${index + 1}`}
+              onPress={() => edit((now) => removeShot(now, index))}
+            />
           </Row>
         );
       })}

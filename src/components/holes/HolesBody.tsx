@@ -40,8 +40,15 @@ export function HolesBody({ open }: { open: OpenSheet }): ReactElement {
           <IconButton icon="format-list-numbered" label="List of holes" onPress={() => setDialog('list')} />
         </>
       }
-      footer={<><HoleReadouts sheet={shown} groups={groups} searching={searching} /><CountAdvice sheet={sheet} searching={searching !== null} edit={edit} /></>}
-      mainAction={<Button label="Analyze" disabled={sheet.shots.length === 0} onPress={() => goTo('Results')} />}
+      footer={
+        <>
+          <HoleReadouts sheet={shown} groups={groups} searching={searching} />
+          <CountAdvice sheet={sheet} searching={searching !== null} edit={edit} />
+        </>
+      }
+      mainAction={
+        <Button label="Analyze" disabled={sheet.shots.length === 0} onPress={() => goTo('Results')} />
+      }
     >
       <PhotoCanvas
         scene={sheetScene(shown)}
@@ -49,11 +56,25 @@ export function HolesBody({ open }: { open: OpenSheet }): ReactElement {
         closeUp={resultScene(shown, groups).frame}
         onTap={onTap}
         gripAt={gripAt}
-        overlay={!!fault && <Pill tone="caution" text={`${fault.replace(/\.$/, '')}. Tap each hole to mark it.`} />}
+        overlay={
+          !!fault && <Pill tone="caution" text={`${fault.replace(/\.$/, '')}. Tap each hole to mark it.`} />
+        }
         buttons={
           <>
-            <IconButton floating icon="undo" label="Undo" disabled={past.length === 0} onPress={() => undo(photoId)} />
-            <IconButton floating icon="redo" label="Redo" disabled={future.length === 0} onPress={() => redo(photoId)} />
+            <IconButton
+              floating
+              icon="undo"
+              label="Undo"
+              disabled={past.length === 0}
+              onPress={() => undo(photoId)}
+            />
+            <IconButton
+              floating
+              icon="redo"
+              label="Redo"
+              disabled={future.length === 0}
+              onPress={() => redo(photoId)}
+            />
           </>
         }
       />

@@ -25,8 +25,15 @@ export function ShotMenu({ sheet, index, edit, onClose }: Props): ReactElement |
   };
   return (
     <Dialog title={`Hole ${index + 1}`} onClose={onClose}>
-      {isDoubtful(shot) && <Button icon="check" label="This is right" onPress={apply((now) => confirmShot(now, index))} />}
-      <Button look="secondary" icon="add-circle-outline" label="Another shot here" onPress={apply((now) => repeatShot(now, index))} />
+      {isDoubtful(shot) && (
+        <Button icon="check" label="This is right" onPress={apply((now) => confirmShot(now, index))} />
+      )}
+      <Button
+        look="secondary"
+        icon="add-circle-outline"
+        label="Another shot here"
+        onPress={apply((now) => repeatShot(now, index))}
+      />
       <Button
         look="secondary"
         icon="outlined-flag"
@@ -39,13 +46,24 @@ export function ShotMenu({ sheet, index, edit, onClose }: Props): ReactElement |
             {sheet.aims.map(
               (_, bull) =>
                 bull !== shot.bull && (
-                  <Button key={bull} small look="secondary" label={`Bull ${bull + 1}`} onPress={apply((now) => moveToBull(now, index, bull))} />
+                  <Button
+                    key={bull}
+                    small
+                    look="secondary"
+                    label={`Bull ${bull + 1}`}
+                    onPress={apply((now) => moveToBull(now, index, bull))}
+                  />
                 ),
             )}
           </Row>
         </Field>
       )}
-      <Button look="danger" icon="delete-outline" label="Remove" onPress={apply((now) => removeShot(now, index))} />
+      <Button
+        look="danger"
+        icon="delete-outline"
+        label="Remove"
+        onPress={apply((now) => removeShot(now, index))}
+      />
     </Dialog>
   );
 }

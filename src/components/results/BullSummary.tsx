@@ -13,7 +13,11 @@ import { useUnits } from '@/hooks/useUnits';
 import { space } from '@/theme/spacing';
 
 /** The sheet's groups together. Choosing one shows its figures below. */
-export function BullSummary({ results: { groups, group: chosen, choose } }: { results: Results }): ReactElement {
+export function BullSummary({
+  results: { groups, group: chosen, choose },
+}: {
+  results: Results;
+}): ReactElement {
   const units = useUnits();
   const gearNames = useGearNames();
   return (
@@ -23,10 +27,18 @@ export function BullSummary({ results: { groups, group: chosen, choose } }: { re
         const [length, angle] = readings(group.metrics?.groupIn ?? null, group.distanceYd, units);
         const count = plural(group.shotsFired, 'shot');
         return (
-          <Card key={name} testID="bull" checked={group === chosen} onPress={() => choose(group)} style={styles.bull}>
+          <Card
+            key={name}
+            testID="bull"
+            checked={group === chosen}
+            onPress={() => choose(group)}
+            style={styles.bull}
+          >
             <Icon name={group === chosen ? 'radio-button-checked' : 'radio-button-unchecked'} tone="accent" />
             <View style={styles.names}>
-              <Txt look="strong">{joinParts(name, unplacedShots(group) ? `${group.shots.length} of ${count}` : count)}</Txt>
+              <Txt look="strong">
+                {joinParts(name, unplacedShots(group) ? `${group.shots.length} of ${count}` : count)}
+              </Txt>
               <Txt look="secondary" tone="muted" numberOfLines={1}>
                 {gearNames({ ...group, firearmId: null }) || 'No ammunition'}
               </Txt>

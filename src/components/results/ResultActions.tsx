@@ -32,7 +32,13 @@ function Saved({ onNext }: { onNext: () => void }): ReactElement {
   );
 }
 
-export function ResultActions({ open: { sheet, unsaved }, results }: { open: OpenSheet; results: Results }): ReactElement {
+export function ResultActions({
+  open: { sheet, unsaved },
+  results,
+}: {
+  open: OpenSheet;
+  results: Results;
+}): ReactElement {
   const { goTo, leave } = useSheetSteps(sheet.photoId);
   const { group, save, compare, savedHere } = results;
   const sample = isSample(sheet);
@@ -40,10 +46,22 @@ export function ResultActions({ open: { sheet, unsaved }, results }: { open: Ope
     <>
       <Row>
         <Button grow small look="secondary" icon="edit" label="Edit holes" onPress={() => goTo('Holes')} />
-        {!sample && <Button grow small look="secondary" icon="compare-arrows" label="Compare" disabled={!group} onPress={compare.run} />}
+        {!sample && (
+          <Button
+            grow
+            small
+            look="secondary"
+            icon="compare-arrows"
+            label="Compare"
+            disabled={!group}
+            onPress={compare.run}
+          />
+        )}
       </Row>
       {sample && <Button icon="photo-camera" label="Measure your own" onPress={() => leave('Camera')} />}
-      {!sample && unsaved && <Button icon="save" label="Save" busy={save.busy} disabled={!group} onPress={save.run} />}
+      {!sample && unsaved && (
+        <Button icon="save" label="Save" busy={save.busy} disabled={!group} onPress={save.run} />
+      )}
       {savedHere && !unsaved && <Saved onNext={() => leave('Camera')} />}
     </>
   );

@@ -26,7 +26,7 @@ import { TargetDetails } from './TargetDetails';
 const PICTURE_SHARE = 0.34;
 
 export function ResultsBody({ open, bull }: { open: OpenSheet; bull?: number }): ReactElement {
-  const { sheet, unsaved } = open;
+  const { sheet } = open;
   const results = useResults(open, bull);
   const { groups, group } = results;
   const materials = useMaterials(sheet);
@@ -51,7 +51,7 @@ export function ResultsBody({ open, bull }: { open: OpenSheet; bull?: number }):
       <CombineToggle sheet={sheet} />
       {group ? (
         <>
-          <ResultWarnings group={group} unsaved={unsaved} />
+          <ResultWarnings group={group} groups={groups} draft={sheet.status === 'draft'} />
           <Headline group={group} named={groups.length > 1} />
           <StillScene scene={resultScene(sheet, [group])} materials={materials} height={pictureHeight} />
           {!!materials.problem && <Txt tone="caution">{materials.problem}</Txt>}

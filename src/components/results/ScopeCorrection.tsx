@@ -17,14 +17,32 @@ import { plural } from '@/core/records/names';
 import { useClickValue } from '@/hooks/analyze/useClickValue';
 import type { Target } from '@/types/target.types';
 
-const ARROWS = { Up: 'arrow-upward', Down: 'arrow-downward', Left: 'arrow-back', Right: 'arrow-forward' } as const;
+const ARROWS = {
+  Up: 'arrow-upward',
+  Down: 'arrow-downward',
+  Left: 'arrow-back',
+  Right: 'arrow-forward',
+} as const;
 const OPTIONS = CLICK_VALUES.map((value) => ({ value, label: clickName(value) }));
 
-function DialRow({ axis, dial: { direction, clicks, withinNoise } }: { axis: string; dial: Dial }): ReactElement {
-  const doubt = withinNoise === null ? 'From one shot, so only a guess' : withinNoise && 'Within the noise: shoot more before dialling';
+function DialRow({
+  axis,
+  dial: { direction, clicks, withinNoise },
+}: {
+  axis: string;
+  dial: Dial;
+}): ReactElement {
+  const doubt =
+    withinNoise === null
+      ? 'From one shot, so only a guess'
+      : withinNoise && 'Within the noise: shoot more before dialling';
   return (
     <Row testID={`${axis} correction`}>
-      <Icon name={clicks ? ARROWS[direction] : 'check'} size={32} tone={clicks && doubt ? 'caution' : 'good'} />
+      <Icon
+        name={clicks ? ARROWS[direction] : 'check'}
+        size={32}
+        tone={clicks && doubt ? 'caution' : 'good'}
+      />
       <View style={styles.text}>
         <Txt look="cardTitle">{clicks ? `${direction} ${plural(clicks, 'click')}` : `${axis}: leave it`}</Txt>
         {clicks > 0 && !!doubt && (
@@ -59,9 +77,21 @@ export function ScopeCorrection({ group }: { group: Target }): ReactElement {
         ) : (
           <Txt tone="muted">How far does one click of your scope move? It is marked on the turret.</Txt>
         )}
-        <Button small look="secondary" label={click ? `1 click = ${clickName(click)}` : 'Set the click value'} onPress={() => setAsking(true)} />
+        <Button
+          small
+          look="secondary"
+          label={click ? `1 click = ${clickName(click)}` : 'Set the click value'}
+          onPress={() => setAsking(true)}
+        />
       </Card>
-      {asking && <OptionsDialog title="One click is" options={OPTIONS} onPick={setClick} onClose={() => setAsking(false)} />}
+      {asking && (
+        <OptionsDialog
+          title="One click is"
+          options={OPTIONS}
+          onPick={setClick}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </Section>
   );
 }

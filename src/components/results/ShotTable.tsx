@@ -11,7 +11,9 @@ export function ShotTable({ group, sheet }: { group: Target; sheet: Worksheet })
   const distances = shotDistances(group, useUnits());
   const rows = group.shots.map((shot, row) => {
     const { fromAim = [], fromCentre = [] } = distances[row] ?? {};
-    return [[shot.index + 1, shotNotes(shot, sheet)].filter(Boolean), fromAim, fromCentre].map((lines) => lines.join('\n'));
+    return [[shot.index + 1, shotNotes(shot, sheet)].filter(Boolean), fromAim, fromCentre].map((lines) =>
+      lines.join('\n'),
+    );
   });
   return (
     <Section title="Shots">

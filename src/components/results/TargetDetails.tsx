@@ -35,7 +35,11 @@ export function TargetDetails({ group }: { group: Target }): ReactElement {
   };
   return (
     <Section title="Details">
-      <Card>{Object.entries(details).map(([label, value]) => !!value && <ValueRow key={label} label={label} value={value} />)}</Card>
+      <Card>
+        {Object.entries(details).map(
+          ([label, value]) => !!value && <ValueRow key={label} label={label} value={value} />,
+        )}
+      </Card>
     </Section>
   );
 }

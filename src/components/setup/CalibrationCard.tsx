@@ -17,7 +17,13 @@ import { SameSheetToggle } from './SameSheetToggle';
 
 const PREVIEW = { width: 104, height: 134 };
 
-export function CalibrationCard({ sheet, onRetake }: { sheet: Worksheet; onRetake: () => void }): ReactElement {
+export function CalibrationCard({
+  sheet,
+  onRetake,
+}: {
+  sheet: Worksheet;
+  onRetake: () => void;
+}): ReactElement {
   const materials = useMaterials(sheet);
   const { goTo } = useSheetSteps(sheet.photoId);
   const { headline, detail, tone, retake } = calibrationStatus(sheet);
@@ -26,7 +32,11 @@ export function CalibrationCard({ sheet, onRetake }: { sheet: Worksheet; onRetak
     <Card style={styles.card}>
       <Row style={styles.row}>
         <View style={styles.preview}>
-          <StillScene scene={{ ...sheetScene(sheet), marks: [] }} materials={materials} height={PREVIEW.height} />
+          <StillScene
+            scene={{ ...sheetScene(sheet), marks: [] }}
+            materials={materials}
+            height={PREVIEW.height}
+          />
         </View>
         <View style={styles.status} aria-live="polite">
           <Pill tone={tone} text={headline} />

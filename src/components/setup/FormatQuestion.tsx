@@ -19,7 +19,12 @@ export function FormatQuestion({ sheet: { photoId, format } }: { sheet: Workshee
         value={format === 'custom' ? null : format}
         onChange={(chosen) => chosen && changeSheet(photoId, (sheet) => withFormat(sheet, chosen))}
       />
-      <Button look="link" icon="rotate-right" label="It is upside down" onPress={() => changeSheet(photoId, turnedUpsideDown)} />
+      <Button
+        look="link"
+        icon="rotate-right"
+        label="It is upside down"
+        onPress={() => changeSheet(photoId, turnedUpsideDown)}
+      />
     </>
   );
 }

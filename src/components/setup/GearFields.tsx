@@ -21,7 +21,11 @@ export function GearFields({ sheet, form }: { sheet: Worksheet; form: SetupForm 
   const { firearms, ammunition, firearmOptions, ammoOptionsWith } = useGearChoices(firearmId);
 
   function takeDiameter(inches: number | null): void {
-    if (inches) form.setValue('bulletDiameter', typedLength(inches, units), { shouldValidate: true, shouldDirty: true });
+    if (inches)
+      form.setValue('bulletDiameter', typedLength(inches, units), {
+        shouldValidate: true,
+        shouldDirty: true,
+      });
   }
 
   function chooseFirearm(id: string | null): void {
@@ -35,7 +39,11 @@ export function GearFields({ sheet, form }: { sheet: Worksheet; form: SetupForm 
     takeDiameter(ammo?.bulletDiameterIn ?? bulletDiameterOf(ammo?.caliber ?? ''));
   }
 
-  const adder = (label: string, make: (id: string, name: string) => Firearm | Ammunition, choose: (id: string) => void) =>
+  const adder = (
+    label: string,
+    make: (id: string, name: string) => Firearm | Ammunition,
+    choose: (id: string) => void,
+  ) =>
     function Adder(close: () => void): ReactElement {
       async function add(name: string): Promise<void> {
         const record = make(newId(), name);

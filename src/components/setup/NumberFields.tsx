@@ -39,13 +39,21 @@ export function NumberFields({ form, perBull }: { form: SetupForm; perBull: bool
           inputMode="decimal"
           action={<IconButton icon="list" label="Choose a calibre" onPress={() => setChoosing(true)} />}
         />
-        <FormText grow control={control} name="shotsFired" label={perBull ? 'Shots per bull' : 'Shots fired'} inputMode="numeric" />
+        <FormText
+          grow
+          control={control}
+          name="shotsFired"
+          label={perBull ? 'Shots per bull' : 'Shots fired'}
+          inputMode="numeric"
+        />
       </FieldRow>
       {choosing && (
         <OptionsDialog
           title="Calibre"
           options={calibres}
-          onPick={(diameter) => setValue('bulletDiameter', diameter, { shouldValidate: true, shouldDirty: true })}
+          onPick={(diameter) =>
+            setValue('bulletDiameter', diameter, { shouldValidate: true, shouldDirty: true })
+          }
           onClose={() => setChoosing(false)}
         />
       )}

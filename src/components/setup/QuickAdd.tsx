@@ -17,14 +17,22 @@ export function QuickAdd({ label, onAdd }: Props): ReactElement {
   const [adding, setAdding] = useState(false);
   async function add(): Promise<void> {
     if (adding) return;
-    if (!firearmSchema.shape.name.safeParse(name.trim()).success) return setError('Enter a name of 1–60 characters');
+    if (!firearmSchema.shape.name.safeParse(name.trim()).success)
+      return setError('Enter a name of 1–60 characters');
     setAdding(true);
     await onAdd(name.trim()).catch((failure: unknown) => setError(describeError(failure)));
     setAdding(false);
   }
   return (
     <>
-      <TextField label={label} value={name} error={error} onChangeText={setName} onSubmitEditing={add} returnKeyType="done" />
+      <TextField
+        label={label}
+        value={name}
+        error={error}
+        onChangeText={setName}
+        onSubmitEditing={add}
+        returnKeyType="done"
+      />
       <Button look="secondary" icon="add" label="Add" onPress={add} />
     </>
   );

@@ -9,7 +9,9 @@ import { changeSheet } from '@/stores/sheets/openSheets';
 import type { Worksheet } from '@/types/target.types';
 
 export function SameSheetToggle({ sheet }: { sheet: Worksheet }): ReactElement | null {
-  const earlier = useStoreQuery(['earlierSheet', sheet.photoId, sheet.format], (db) => earlierSheet(db, sheet));
+  const earlier = useStoreQuery(['earlierSheet', sheet.photoId, sheet.format], (db) =>
+    earlierSheet(db, sheet),
+  );
   if (!earlier) return null;
   const holes = holesThrough(earlier);
   return (

@@ -20,10 +20,15 @@ export function SessionField({ sheet }: { sheet: Worksheet }): ReactElement {
   const day = dayOf(shotAt(sheet));
   const options = [...(useRecords('session') ?? [])]
     .sort((a, b) => sessionDay(b).localeCompare(sessionDay(a)))
-    .map((session) => ({ value: session.id, label: sessionName(session), detail: conditionsText(session, units) }));
+    .map((session) => ({
+      value: session.id,
+      label: sessionName(session),
+      detail: conditionsText(session, units),
+    }));
   const conditions = options.find(({ value }) => value === sheet.sessionId)?.detail;
 
-  const choose = (sessionId: string | null): void => changeSheet(sheet.photoId, (now) => ({ ...now, sessionId }));
+  const choose = (sessionId: string | null): void =>
+    changeSheet(sheet.photoId, (now) => ({ ...now, sessionId }));
   const fillIn = useAction('Could not open the session', async (find: (trx: Db) => Promise<string>) => {
     const sessionId = await transact(find);
     choose(sessionId);

@@ -56,7 +56,9 @@ export function SetupBody({ sheet }: { sheet: Worksheet }): ReactElement {
       actions={draft && <IconButton icon="delete-outline" label="Delete draft" onPress={discard.run} />}
       footer={<Button label={mainLabel(sheet)} busy={confirm.busy} onPress={submit} />}
     >
-      {!!progress.waitingOn && !online && <Banner tone="accent" message={`Draft saved. ${WAITING_MESSAGE}`} />}
+      {!!progress.waitingOn && !online && (
+        <Banner tone="accent" message={`Draft saved. ${WAITING_MESSAGE}`} />
+      )}
       <CalibrationCard sheet={sheet} onRetake={() => discard.run('Camera')} />
       <GearFields sheet={sheet} form={form} />
       <NumberFields form={form} perBull={hasSeveralBulls(sheet)} />

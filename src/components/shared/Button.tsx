@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { GroundContext, useInks } from '@/theme/ground';
 import { palette } from '@/theme/palette';
-import { CONTROL_HEIGHT, radius, space } from '@/theme/spacing';
+import { CONTROL_HEIGHT, radius, space, TOUCH_SIZE } from '@/theme/spacing';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -18,6 +18,7 @@ interface Props {
   busy?: boolean;
   /** Share a `Row` evenly with its neighbours. */
   grow?: boolean;
+  small?: boolean;
 }
 
 export function Button({
@@ -28,6 +29,7 @@ export function Button({
   disabled,
   busy,
   grow,
+  small,
 }: Props): ReactElement {
   const ink = useInks();
   const onNavy = useContext(GroundContext) === 'navy';
@@ -44,14 +46,14 @@ export function Button({
       disabled={disabled}
       aria-busy={busy}
       aria-label={label}
-      style={[styles.button, box, grow && styles.grow]}
+      style={[styles.button, box, grow && styles.grow, small && styles.small]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
         icon && <Icon name={icon} size={22} color={color} />
       )}
-      <Txt look="strong" centred style={[styles.label, { color }]}>
+      <Txt look={small ? 'label' : 'strong'} centred style={[styles.label, { color }]}>
         {label}
       </Txt>
     </Touchable>
@@ -71,5 +73,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   grow: { flex: 1 },
+  small: { minHeight: TOUCH_SIZE, paddingHorizontal: space.s },
   label: { flexShrink: 1 },
 });

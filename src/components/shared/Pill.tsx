@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { inks, palette } from '@/theme/palette';
 import type { Tone } from '@/theme/palette';
 import { radius, space } from '@/theme/spacing';
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
 import { Txt } from './Txt';
 
 interface Props {
@@ -10,9 +12,10 @@ interface Props {
   tone: Tone;
   /** Makes it a readout. */
   label?: string;
+  icon?: IconName;
 }
 
-export function Pill({ text, tone, label }: Props): ReactElement {
+export function Pill({ text, tone, label, icon }: Props): ReactElement {
   const color = inks.navy[tone];
   return (
     <View style={styles.readout}>
@@ -22,7 +25,8 @@ export function Pill({ text, tone, label }: Props): ReactElement {
         </Txt>
       )}
       <View style={[styles.pill, { borderColor: color }]}>
-        <Txt look="label" style={{ color }}>
+        {icon && <Icon name={icon} size={20} color={color} />}
+        <Txt look="label" style={[styles.text, { color }]}>
           {text}
         </Txt>
       </View>
@@ -32,8 +36,12 @@ export function Pill({ text, tone, label }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   readout: { alignItems: 'flex-start', gap: 2, flexShrink: 1 },
+  text: { flexShrink: 1 },
   pill: {
     maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
     paddingHorizontal: space.s,
     paddingVertical: 3,
     borderRadius: radius.pill,

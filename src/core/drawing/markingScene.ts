@@ -27,7 +27,12 @@ export function markingScene(markings: Markings, step: MarkingStep, photoSize: S
     placed(points).map((at, index) => ({ kind: 'handle', at, ink: 'measure', name: `${name} ${index + 1}` }));
   const frame = boundsOf(placed(cornersOf(photoSize)));
   const [from, to] = markings.ends;
-  const ruler: Mark = { kind: 'line', from: project(photoToScene, from), to: project(photoToScene, to), ink: 'measure' };
+  const ruler: Mark = {
+    kind: 'line',
+    from: project(photoToScene, from),
+    to: project(photoToScene, to),
+    ink: 'measure',
+  };
   const ofStep: Record<MarkingStep, Mark[]> = {
     scale: [ruler, ...handles(markings.ends, 'Handle')],
     aim: [],
@@ -35,5 +40,10 @@ export function markingScene(markings: Markings, step: MarkingStep, photoSize: S
     edges: handles(markings.corners ?? [], 'Corner'),
   };
   const outline = outlineMarks(placed(cornersInOrder(markings)));
-  return { photoSize, photoToScene, frame, marks: [...outline, ...aimMarks(placed(markings.aims)), ...ofStep[step]] };
+  return {
+    photoSize,
+    photoToScene,
+    frame,
+    marks: [...outline, ...aimMarks(placed(markings.aims)), ...ofStep[step]],
+  };
 }

@@ -57,7 +57,9 @@ export const outlineMarks = (corners: readonly Point[]): Mark[] =>
 
 /** The search area, or else the whole photo. */
 export const sheetBounds = (sheet: Target): Rect =>
-  boundsOf(sheet.region ?? cornersOf(photoSizeOf(sheet)).map((corner) => project(sheet.photoToSheet, corner)));
+  boundsOf(
+    sheet.region ?? cornersOf(photoSizeOf(sheet)).map((corner) => project(sheet.photoToSheet, corner)),
+  );
 
 export function frameAround(points: readonly Point[], margin: number): Rect {
   const { x, y, width, height } = boundsOf(points);

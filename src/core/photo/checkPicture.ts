@@ -56,8 +56,10 @@ export function checkPicture(bytes: Uint8Array, { heic }: { heic: boolean }): vo
   const header = readHeader(bytes);
   const isWhole = IS_WHOLE[header?.type ?? ''];
   if (!header || !isWhole) throw new Error('The file is not a JPEG, PNG or WebP picture');
-  if (header.type === 'heic' && !heic) throw new Error('Only the phone app reads HEIC. Save the photo as JPEG');
+  if (header.type === 'heic' && !heic)
+    throw new Error('Only the phone app reads HEIC. Save the photo as JPEG');
   const pixels = (header.width ?? 0) * (header.height ?? 0);
-  if (pixels > MAX_PHOTO_PIXELS) throw new Error(`The photo has ${Math.round(pixels / 1e6)} MP, and the limit is 64 MP`);
+  if (pixels > MAX_PHOTO_PIXELS)
+    throw new Error(`The photo has ${Math.round(pixels / 1e6)} MP, and the limit is 64 MP`);
   if (!isWhole(new DataView(bytes.buffer, bytes.byteOffset, bytes.length))) throw new Error(CUT_OFF);
 }

@@ -25,12 +25,17 @@ export function withCalibration(sheet: Worksheet, calibration: Calibration): Wor
     earlierHoles: sheet.earlierHoles.map(moved),
   };
   // The user may have chosen bulls, which hold for as long as the bulls do.
-  return needingSearch(withShots(calibrated, aims.length === sheet.aims.length ? shots : givenBulls(shots, aims)));
+  return needingSearch(
+    withShots(calibrated, aims.length === sheet.aims.length ? shots : givenBulls(shots, aims)),
+  );
 }
 
 type Print = Pick<Calibration, 'photoToSheet' | 'region' | 'printScale'>;
 
-function printCalibration({ photoToSheet, region, printScale }: Print, format: SheetFormat | null): Calibration {
+function printCalibration(
+  { photoToSheet, region, printScale }: Print,
+  format: SheetFormat | null,
+): Calibration {
   const print = { photoToSheet, region, printScale };
   if (!format) return { ...print, calibrated: null, format: 'custom', pxPerInch: null, aims: [] };
   const pxPerInch = SHEET_PX_PER_INCH / (printScale?.value ?? 1);
@@ -55,13 +60,19 @@ export const withFormat = (sheet: Worksheet, format: SheetFormat): Worksheet =>
   withCalibration(sheet, printCalibration(sheet, format));
 
 export const withConfirmedPrintScale = (sheet: Worksheet, value: number): Worksheet =>
-  withCalibration(sheet, printCalibration({ ...sheet, printScale: { value, source: 'confirmed' } }, formatOf(sheet)));
+  withCalibration(
+    sheet,
+    printCalibration({ ...sheet, printScale: { value, source: 'confirmed' } }, formatOf(sheet)),
+  );
 
 export function turnedUpsideDown(sheet: Worksheet): Worksheet {
   const { x, y } = SHEET_CENTRE;
   const halfTurn = chain(translation(-x, -y), rotation(Math.PI), translation(x, y));
   const photoToSheet = chain(sheet.photoToSheet, halfTurn);
   const region = sheet.region?.map((corner) => project(halfTurn, corner)) ?? null;
-  const turned = withCalibration(sheet, printCalibration({ ...sheet, photoToSheet, region }, formatOf(sheet)));
+  const turned = withCalibration(
+    sheet,
+    printCalibration({ ...sheet, photoToSheet, region }, formatOf(sheet)),
+  );
   return withShots(turned, givenBulls(turned.shots, turned.aims));
 }

@@ -16,7 +16,11 @@ const REMEDIES = {
   steep: 'Hold the camera square-on.',
 };
 
-const SCALE_SOURCES = { edges: "from the paper's edges", remembered: 'the last known', confirmed: 'as you confirmed' };
+const SCALE_SOURCES = {
+  edges: "from the paper's edges",
+  remembered: 'the last known',
+  confirmed: 'as you confirmed',
+};
 
 interface CalibrationStatus {
   headline: string;
@@ -25,26 +29,49 @@ interface CalibrationStatus {
   retake?: boolean;
 }
 
-export const formatName = ({ format }: Target): string => (format === 'custom' ? 'Set by hand' : FORMAT_NAMES[format]);
+export const formatName = ({ format }: Target): string =>
+  format === 'custom' ? 'Set by hand' : FORMAT_NAMES[format];
 
 export const printSizeText = ({ printScale }: Target): string =>
   printScale ? `${percent(printScale.value)}, ${SCALE_SOURCES[printScale.source]}` : '';
 
 export function calibrationStatus(sheet: Worksheet): CalibrationStatus {
   if (sheet.calibrated === 'auto') {
-    return { headline: 'Calibrated', detail: `${formatName(sheet)}. Print size ${printSizeText(sheet)}.`, tone: 'good' };
+    return {
+      headline: 'Calibrated',
+      detail: `${formatName(sheet)}. Print size ${printSizeText(sheet)}.`,
+      tone: 'good',
+    };
   }
-  if (sheet.calibrated === 'manual') return { headline: 'Scale set', detail: 'You set the scale and aim by hand.', tone: 'good' };
+  if (sheet.calibrated === 'manual')
+    return { headline: 'Scale set', detail: 'You set the scale and aim by hand.', tone: 'good' };
   const { marks } = sheet.progress;
   switch (marks) {
     case 'unsought':
-      return { headline: 'Reading the sheet…', detail: 'Looking for the printed corner squares.', tone: 'main' };
+      return {
+        headline: 'Reading the sheet…',
+        detail: 'Looking for the printed corner squares.',
+        tone: 'main',
+      };
     case 'unreadable':
-      return { headline: 'Which sheet is this?', detail: 'Its squares show, but its code cannot be read.', tone: 'caution' };
+      return {
+        headline: 'Which sheet is this?',
+        detail: 'Its squares show, but its code cannot be read.',
+        tone: 'caution',
+      };
     case 'found':
     case 'not-found':
-      return { headline: MARKS_NOT_FOUND, detail: 'You set the scale and aim by hand next.', tone: 'caution' };
+      return {
+        headline: MARKS_NOT_FOUND,
+        detail: 'You set the scale and aim by hand next.',
+        tone: 'caution',
+      };
     default:
-      return { headline: POOR_PHOTOS[marks], detail: REMEDIES[marks], tone: 'bad', retake: sheet.status === 'draft' };
+      return {
+        headline: POOR_PHOTOS[marks],
+        detail: REMEDIES[marks],
+        tone: 'bad',
+        retake: sheet.status === 'draft',
+      };
   }
 }

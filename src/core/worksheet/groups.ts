@@ -101,7 +101,11 @@ export function joinTargets(targets: readonly Target[]): Worksheet | null {
 }
 
 /** Gives each group the identity of the stored target for its bull, so that an edit is not a new target. */
-export function matchToStored(groups: readonly Target[], stored: readonly Target[], newId: () => string): Target[] {
+export function matchToStored(
+  groups: readonly Target[],
+  stored: readonly Target[],
+  newId: () => string,
+): Target[] {
   const free = new Set(stored);
   const take = (fits: (target: Target) => boolean): Target | undefined => {
     const target = [...free].find(fits);

@@ -8,7 +8,8 @@ import type { Calibration } from './calibration';
 
 const CORNER_INSET = 0.12;
 
-export const levelling = ({ turnDeg }: Pick<Markings, 'turnDeg'>): Matrix => rotation((turnDeg * Math.PI) / 180);
+export const levelling = ({ turnDeg }: Pick<Markings, 'turnDeg'>): Matrix =>
+  rotation((turnDeg * Math.PI) / 180);
 
 /** What the user marked before, or else a start that keeps what the printed marks gave. */
 export function markingsOf(sheet: Worksheet, { width, height }: Size): Markings {
@@ -75,7 +76,9 @@ const PLAINLY_OBLONG = 1.25;
 /** Turns the size a quarter when the outline plainly lies the other way, as with Letter on its side. */
 function laidLike(seen: Size, { width, height }: Size): Size {
   const oblong = Math.max(width / height, height / width) > PLAINLY_OBLONG;
-  return oblong && seen.width > seen.height !== width > height ? { width: height, height: width } : { width, height };
+  return oblong && seen.width > seen.height !== width > height
+    ? { width: height, height: width }
+    : { width, height };
 }
 
 function fromCorners(corners: Point[], size: Size): Flattening | MarkingProblem {
@@ -84,12 +87,15 @@ function fromCorners(corners: Point[], size: Size): Flattening | MarkingProblem 
   const pxPerInch = Math.sqrt((seen.width * seen.height) / (sheetIn.width * sheetIn.height));
   const flat = cornersOf({ width: sheetIn.width * pxPerInch, height: sheetIn.height * pxPerInch });
   const photoToSheet = Math.min(seen.width, seen.height) >= MIN_HANDLE_GAP_PX && fitHomography(corners, flat);
-  return photoToSheet ? { photoToSheet, pxPerInch } : { step: 'edges', problem: 'Put each handle on a corner of the sheet' };
+  return photoToSheet
+    ? { photoToSheet, pxPerInch }
+    : { step: 'edges', problem: 'Put each handle on a corner of the sheet' };
 }
 
 function fromEnds(markings: Markings): Flattening | MarkingProblem {
   const gap = distance(...markings.ends);
-  if (markings.lengthIn === null) return { step: 'scale', problem: 'Enter the distance between the two handles' };
+  if (markings.lengthIn === null)
+    return { step: 'scale', problem: 'Enter the distance between the two handles' };
   if (gap < MIN_HANDLE_GAP_PX) {
     return { step: 'scale', problem: `The two points must be at least ${MIN_HANDLE_GAP_PX} px apart` };
   }
@@ -98,7 +104,8 @@ function fromEnds(markings: Markings): Flattening | MarkingProblem {
 
 export function calibrationFrom(markings: Markings): Calibration | MarkingProblem {
   const corners = markings.corners && cornersInOrder(markings);
-  const flattening = corners && markings.sheetIn ? fromCorners(corners, markings.sheetIn) : fromEnds(markings);
+  const flattening =
+    corners && markings.sheetIn ? fromCorners(corners, markings.sheetIn) : fromEnds(markings);
   if ('problem' in flattening) return flattening;
   if (markings.aims.length === 0) return { step: 'aim', problem: 'Tap your point of aim' };
   const flat = (point: Point): Point => project(flattening.photoToSheet, point);

@@ -51,4 +51,5 @@ export const withProgress = (sheet: Worksheet, progress: Partial<Progress>): Wor
 export const needingSearch = (sheet: Worksheet): Worksheet =>
   sheet.progress.corrected ? sheet : withProgress(sheet, { searched: false });
 
-export const bulletPxOf = ({ bulletDiameterIn, pxPerInch }: Worksheet): number => bulletDiameterIn * (pxPerInch ?? 0);
+export const bulletPxOf = ({ bulletDiameterIn, pxPerInch }: Worksheet): number =>
+  bulletDiameterIn * (pxPerInch ?? 0);

@@ -12,8 +12,22 @@ export const isSample = ({ photoId }: Target): boolean => photoId === SAMPLE_ID;
 export function sampleWorksheet(): Worksheet {
   const { width, height, pxPerInch, aim, bulletDiameterIn, distanceYd, holes } = SAMPLE_TARGET;
   const sheet = newWorksheet(
-    { photoId: SAMPLE_ID, photoSize: { width, height }, photoLocalUri: '', capturedAt: null, sessionId: null },
-    { firearmId: null, ammoId: null, distanceYd, distanceUnit: 'yd', bulletDiameterIn, shotsFired: holes.length, bulls: [] },
+    {
+      photoId: SAMPLE_ID,
+      photoSize: { width, height },
+      photoLocalUri: '',
+      capturedAt: null,
+      sessionId: null,
+    },
+    {
+      firearmId: null,
+      ammoId: null,
+      distanceYd,
+      distanceUnit: 'yd',
+      bulletDiameterIn,
+      shotsFired: holes.length,
+      bulls: [],
+    },
   );
   return withCalibration(withProgress(sheet, { marks: 'not-found', setupConfirmed: true }), {
     calibrated: 'manual',

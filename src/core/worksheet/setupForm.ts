@@ -10,7 +10,9 @@ import type { DistanceUnit, Worksheet } from '@/types/target.types';
 import { bullsOf, changeLoads, hasSeveralBulls } from './bulls';
 import { needingSearch } from './newWorksheet';
 
-export type SetupText = Record<'distance' | 'bulletDiameter' | 'shotsFired', string> & { distanceUnit: DistanceUnit };
+export type SetupText = Record<'distance' | 'bulletDiameter' | 'shotsFired', string> & {
+  distanceUnit: DistanceUnit;
+};
 export type SetupNumbers = Pick<Worksheet, 'distanceYd' | 'distanceUnit' | 'bulletDiameterIn' | 'shotsFired'>;
 
 export const setupSchema = (units: Units): z.ZodType<SetupNumbers, SetupText> =>
@@ -53,7 +55,11 @@ export const withAmmunition = (sheet: Worksheet, ammoId: string | null): Workshe
 /** A sheet with one bull leaves the remembered layout of several alone. */
 export function setupToRemember(sheet: Worksheet, last: LastSetup): LastSetup {
   const { firearmId, ammoId, distanceYd, distanceUnit, bulletDiameterIn, shotsFired } = sheet;
-  const loads = bullsOf(sheet).map((bull) => ({ ammoId: bull.ammoId, shotsFired: bull.shotsFired, shotsOffPaper: 0 }));
+  const loads = bullsOf(sheet).map((bull) => ({
+    ammoId: bull.ammoId,
+    shotsFired: bull.shotsFired,
+    shotsOffPaper: 0,
+  }));
   // Another firearm does not shoot the same loads.
   const earlier = firearmId === last.firearmId ? last.bulls : [];
   const bulls = hasSeveralBulls(sheet) ? loads : earlier;

@@ -22,7 +22,11 @@ const corrected = (sheet: Worksheet, shots: readonly Shot[]): Worksheet =>
   withProgress(withShots(sheet, shots), { corrected: true, searched: true });
 
 /** Gives a bull to the chosen shots. The others keep theirs, and still show where the rifle hits. */
-export function givenBulls(shots: Shot[], aims: Point[], chosen: (shot: Shot) => boolean = () => true): Shot[] {
+export function givenBulls(
+  shots: Shot[],
+  aims: Point[],
+  chosen: (shot: Shot) => boolean = () => true,
+): Shot[] {
   const assignments = assignToBulls(shots, aims);
   return shots.map((shot, index) => {
     const { bull = 0, ambiguous = false } = assignments[index] ?? {};
@@ -32,14 +36,23 @@ export function givenBulls(shots: Shot[], aims: Point[], chosen: (shot: Shot) =>
 
 export function addShot(sheet: Worksheet, at: Point): Worksheet {
   const added = userShot(at);
-  return corrected(sheet, givenBulls([...sheet.shots, added], sheet.aims, (shot) => shot === added));
+  return corrected(
+    sheet,
+    givenBulls([...sheet.shots, added], sheet.aims, (shot) => shot === added),
+  );
 }
 
 export const removeShot = (sheet: Worksheet, index: number): Worksheet =>
-  corrected(sheet, sheet.shots.filter((_, other) => other !== index));
+  corrected(
+    sheet,
+    sheet.shots.filter((_, other) => other !== index),
+  );
 
 const changeShot = (sheet: Worksheet, index: number, change: Partial<Shot>): Worksheet =>
-  corrected(sheet, sheet.shots.map((shot, other) => (other === index ? { ...shot, ...change } : shot)));
+  corrected(
+    sheet,
+    sheet.shots.map((shot, other) => (other === index ? { ...shot, ...change } : shot)),
+  );
 
 export const moveShot = (sheet: Worksheet, index: number, { x, y }: Point): Worksheet =>
   changeShot(sheet, index, { ...BY_USER, x, y });
@@ -47,7 +60,8 @@ export const moveShot = (sheet: Worksheet, index: number, { x, y }: Point): Work
 export const confirmShot = (sheet: Worksheet, index: number): Worksheet =>
   changeShot(sheet, index, { ...BY_USER, bullUncertain: false });
 
-export const setFlyer = (sheet: Worksheet, index: number, flyer: boolean): Worksheet => changeShot(sheet, index, { flyer });
+export const setFlyer = (sheet: Worksheet, index: number, flyer: boolean): Worksheet =>
+  changeShot(sheet, index, { flyer });
 
 export const moveToBull = (sheet: Worksheet, index: number, bull: number): Worksheet =>
   changeShot(sheet, index, { bull, bullUncertain: false });
@@ -69,7 +83,10 @@ export const leastCertainSurplus = (sheet: Worksheet): Shot[] =>
 
 export function dropLeastCertain(sheet: Worksheet): Worksheet {
   const dropped = leastCertainSurplus(sheet);
-  return corrected(sheet, sheet.shots.filter((shot) => !dropped.includes(shot)));
+  return corrected(
+    sheet,
+    sheet.shots.filter((shot) => !dropped.includes(shot)),
+  );
 }
 
 /** Replaces what an earlier search found. Holes that the user placed stay, and are not found twice. */
@@ -77,7 +94,14 @@ export function withFoundHoles(sheet: Worksheet, holes: readonly FoundHole[]): W
   const kept = sheet.shots.filter((shot) => shot.source === 'user' || shot.flyer);
   const found = holes
     .filter((hole) => kept.every((shot) => distance(shot, hole) > bulletPxOf(sheet) / 2))
-    .map(({ x, y, confidence, estimated }): Shot => ({ ...PLAIN_SHOT, source: 'ai', x, y, confidence, estimated }));
+    .map(({ x, y, confidence, estimated }): Shot => ({
+      ...PLAIN_SHOT,
+      source: 'ai',
+      x,
+      y,
+      confidence,
+      estimated,
+    }));
   const shots = givenBulls([...kept, ...found], sheet.aims, (shot) => found.includes(shot));
   const inReadingOrder = shots.sort((a, b) => a.bull - b.bull || a.y - b.y);
   return withProgress(withShots(sheet, inReadingOrder), { searched: true });

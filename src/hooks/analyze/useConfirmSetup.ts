@@ -15,12 +15,20 @@ import type { Worksheet } from '@/types/target.types';
 import { useSheetSteps } from './useSheetSteps';
 
 /** A shrunken print that is only remembered, not measured, is confirmed once in each range session. */
-async function confirmPrintScale({ photoId, printScale, calibrated, status }: Worksheet, sessionId: string): Promise<boolean> {
-  const doubtful = status === 'draft' && calibrated === 'auto' && printScale?.source === 'remembered' && printScale.value !== 1;
+async function confirmPrintScale(
+  { photoId, printScale, calibrated, status }: Worksheet,
+  sessionId: string,
+): Promise<boolean> {
+  const doubtful =
+    status === 'draft' &&
+    calibrated === 'auto' &&
+    printScale?.source === 'remembered' &&
+    printScale.value !== 1;
   if (!doubtful || useSettings.getState().printScaleConfirmedIn === sessionId) return true;
   const value = await ask({
     title: `Printed at ${percent(printScale.value)}?`,
-    message: "Your last sheet was. The paper's edges are not in this photo, so its size could not be measured.",
+    message:
+      "Your last sheet was. The paper's edges are not in this photo, so its size could not be measured.",
     answers: [
       { label: `Yes, ${percent(printScale.value)}`, value: printScale.value },
       { label: 'No, 100%', value: 1, look: 'secondary' },

@@ -23,7 +23,10 @@ interface HoleEditing {
   gripAt: (at: Point, zoom: number) => Grip | null;
 }
 
-export function useHoleEditing({ sheet, searching, problem }: OpenSheet, onHold: (shot: number) => void): HoleEditing {
+export function useHoleEditing(
+  { sheet, searching, problem }: OpenSheet,
+  onHold: (shot: number) => void,
+): HoleEditing {
   const { photoId, shots } = sheet;
   const [dragged, setDragged] = useState<{ index: number; to: Point } | null>(null);
 

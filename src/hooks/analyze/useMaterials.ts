@@ -17,7 +17,10 @@ export interface LoadedMaterials extends Materials {
 /** What a sheet's scenes are painted with. */
 export function useMaterials(sheet: Worksheet): LoadedMaterials {
   const font = useFont(fontFiles[faces.bold], TAG_SIZE);
-  const [loaded, setLoaded] = useState<{ photo: SkImage | null; problem: string | null }>({ photo: null, problem: null });
+  const [loaded, setLoaded] = useState<{ photo: SkImage | null; problem: string | null }>({
+    photo: null,
+    problem: null,
+  });
   const load = useEffectEvent(() => displayImage(sheet));
   useEffect(() => {
     load().then(

@@ -15,7 +15,11 @@ export function useResumeTarget(targetId: string): boolean {
     if (!sheet) return;
     const state = navigation.getState();
     const params = { sheetId: sheet.photoId, bull: (bullNumbersOf(sheet)[0] ?? 1) - 1 };
-    const steps = stepsToResume(sheet).map((name) => ({ key: `${name}-${state.routes[state.index]?.key}`, name, params }));
+    const steps = stepsToResume(sheet).map((name) => ({
+      key: `${name}-${state.routes[state.index]?.key}`,
+      name,
+      params,
+    }));
     const routes = [...state.routes.slice(0, state.index), ...steps];
     navigation.reset({ ...state, routes, index: routes.length - 1 });
   }, [navigation, target]);

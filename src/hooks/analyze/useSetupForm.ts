@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 import { setupSchema, setupText, withSetup } from '@/core/worksheet/setupForm';
@@ -14,7 +15,17 @@ export type SetupForm = UseFormReturn<SetupText, unknown, SetupNumbers>;
 export function useSetupForm(sheet: Worksheet): SetupForm {
   const units = useUnits();
   const schema = useMemo(() => setupSchema(units), [units]);
-  const form = useForm({ resolver: zodResolver(schema), values: setupText(sheet, units), mode: 'onTouched', resetOptions: { keepDirtyValues: true, keepErrors: true } });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: setupText(sheet, units),
+    mode: 'onTouched',
+  });
+  // A later step may have changed the count.
+  const focused = useIsFocused();
+  const showSheet = useEffectEvent(() => form.reset(setupText(sheet, units)));
+  useEffect(() => {
+    if (focused) showSheet();
+  }, [focused]);
   const { subscribe } = form;
   const { photoId } = sheet;
   useEffect(

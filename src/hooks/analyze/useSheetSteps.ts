@@ -17,7 +17,8 @@ export function useSheetSteps(sheetId: string): SheetSteps {
   function close(keepTop: boolean, next?: 'Camera'): void {
     const state = navigation.getState();
     const kept = state.routes.filter(
-      ({ params }, index) => (keepTop && index === state.index) || !(params && 'sheetId' in params && params.sheetId === sheetId),
+      ({ params }, index) =>
+        (keepTop && index === state.index) || !(params && 'sheetId' in params && params.sheetId === sheetId),
     );
     const routes = next ? [...kept, { key: `${next}-${sheetId}`, name: next }] : kept;
     navigation.reset({ ...state, routes, index: routes.length - 1 });

@@ -19,6 +19,7 @@ export function useWaitingDrafts(): void {
   const online = useNetwork(isOnline);
   const idle = useOpenSheets((sheets) => Object.keys(sheets).length === 0);
   useEffect(() => {
-    if (online && idle) inTurn(analyze).catch((error: unknown) => showError('Could not analyze a draft', error));
+    if (online && idle)
+      inTurn(analyze).catch((error: unknown) => showError('Could not analyze a draft', error));
   }, [online, idle]);
 }

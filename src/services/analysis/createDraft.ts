@@ -28,12 +28,18 @@ async function stillInUse(db: Db, last: LastSetup): Promise<LastSetup> {
     ...last,
     firearmId: await inUse('firearm', last.firearmId),
     ammoId: await inUse('ammunition', last.ammoId),
-    bulls: await Promise.all(last.bulls.map(async (bull) => ({ ...bull, ammoId: await inUse('ammunition', bull.ammoId) }))),
+    bulls: await Promise.all(
+      last.bulls.map(async (bull) => ({ ...bull, ammoId: await inUse('ammunition', bull.ammoId) })),
+    ),
   };
 }
 
 /** Keeps the photo, and a draft for it, before anything else can go wrong. */
-export async function createDraft(capture: Capture, last: LastSetup, waitingOn: string | null): Promise<Worksheet> {
+export async function createDraft(
+  capture: Capture,
+  last: LastSetup,
+  waitingOn: string | null,
+): Promise<Worksheet> {
   checkPicture(await readUri(capture.uri), { heic: Platform.OS !== 'web' });
   const { bytes, ...photoSize } = await uprightJpeg(capture.uri, STORED_PHOTO_PIXELS);
   const photoId = newId();

@@ -27,7 +27,8 @@ export async function loadWorksheet(db: Db, photoId: string): Promise<StoredShee
 export const keepWorksheet = (trx: Db, sheet: Worksheet): Promise<void> =>
   sheet.status === 'draft' ? saveRecords(trx, [sheet]) : writeLocalValue(trx, editKey(sheet.photoId), sheet);
 
-export const discardEdit = (trx: Db, photoId: string): Promise<void> => writeLocalValue(trx, editKey(photoId), null);
+export const discardEdit = (trx: Db, photoId: string): Promise<void> =>
+  writeLocalValue(trx, editKey(photoId), null);
 
 /** Saving the same sheet again replaces its targets and adds none. */
 export async function saveWorksheet(trx: Db, sheet: Worksheet): Promise<Target[]> {
@@ -44,7 +45,10 @@ export async function saveWorksheet(trx: Db, sheet: Worksheet): Promise<Target[]
 
 export async function markReviewed(trx: Db, photoId: string): Promise<void> {
   const targets = await targetsOfPhoto(trx, photoId);
-  await saveRecords(trx, targets.map((target) => ({ ...target, reviewed: true })));
+  await saveRecords(
+    trx,
+    targets.map((target) => ({ ...target, reviewed: true })),
+  );
 }
 
 const SHEETS_LOOKED_BACK = 30;
@@ -58,6 +62,8 @@ export async function earlierSheet(db: Db, sheet: Worksheet): Promise<Worksheet 
       .where('photoId', '!=', sheet.photoId)
       .limit(SHEETS_LOOKED_BACK),
   );
-  const photoId = before.find(({ calibrated, format }) => calibrated === 'auto' && format === sheet.format)?.photoId;
+  const photoId = before.find(
+    ({ calibrated, format }) => calibrated === 'auto' && format === sheet.format,
+  )?.photoId;
   return photoId ? joinTargets(await targetsOfPhoto(db, photoId)) : null;
 }

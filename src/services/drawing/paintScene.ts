@@ -33,7 +33,10 @@ export const radiusOnScreen = (mark: PlacedMark, zoom: number): number =>
 function paintMark(canvas: SkCanvas, mark: Mark, toScreen: Matrix, zoom: number): void {
   const style = { colour: MARK_COLOURS[mark.ink], width: mark.ink === 'faint' ? 1 : 2 };
   if (mark.kind === 'line') {
-    strokeLine(canvas, project(toScreen, mark.from), project(toScreen, mark.to), { ...style, dashed: mark.dashed });
+    strokeLine(canvas, project(toScreen, mark.from), project(toScreen, mark.to), {
+      ...style,
+      dashed: mark.dashed,
+    });
     return;
   }
   const at = project(toScreen, mark.at);
@@ -49,11 +52,18 @@ function paintMark(canvas: SkCanvas, mark: Mark, toScreen: Matrix, zoom: number)
   }
 }
 
-export function paintScene(canvas: SkCanvas, scene: Scene, toScreen: Matrix, { photo, font }: Materials): void {
+export function paintScene(
+  canvas: SkCanvas,
+  scene: Scene,
+  toScreen: Matrix,
+  { photo, font }: Materials,
+): void {
   if (photo) {
     const { width, height } = scene.photoSize;
     canvas.save();
-    canvas.concat(chain(scaling(width / photo.width(), height / photo.height()), scene.photoToScene, toScreen));
+    canvas.concat(
+      chain(scaling(width / photo.width(), height / photo.height()), scene.photoToScene, toScreen),
+    );
     canvas.drawImageOptions(photo, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
     canvas.restore();
   }
@@ -61,8 +71,12 @@ export function paintScene(canvas: SkCanvas, scene: Scene, toScreen: Matrix, { p
   for (const mark of scene.marks) paintMark(canvas, mark, toScreen, zoom);
   if (!font) return;
   const tagged = scene.marks.filter((mark): mark is PlacedMark => mark.kind !== 'line' && !!mark.tag);
-  const places = placeTags(tagged.map((mark) => ({ ...project(toScreen, mark.at), radius: radiusOnScreen(mark, zoom) })));
-  tagged.forEach(({ tag = '', ink, at }, index) => drawTag(canvas, tag, places[index] ?? at, MARK_COLOURS[ink], font));
+  const places = placeTags(
+    tagged.map((mark) => ({ ...project(toScreen, mark.at), radius: radiusOnScreen(mark, zoom) })),
+  );
+  tagged.forEach(({ tag = '', ink, at }, index) =>
+    drawTag(canvas, tag, places[index] ?? at, MARK_COLOURS[ink], font),
+  );
 }
 
 /** Shows what is under the finger, in the left corner that is farther from it. */
@@ -77,7 +91,11 @@ export function paintMagnifier(
   const finger = project(toScreen, at);
   const covered = finger.x < side * 1.5 && finger.y < side * 1.5;
   const rect = { x: margin, y: covered ? screen.height - side - margin : margin, width: side, height: side };
-  const lens = chain(translation(-finger.x, -finger.y), scaling(power), translation(rect.x + side / 2, rect.y + side / 2));
+  const lens = chain(
+    translation(-finger.x, -finger.y),
+    scaling(power),
+    translation(rect.x + side / 2, rect.y + side / 2),
+  );
   const rim = { x: rect.x - 2, y: rect.y - 2, width: side + 4, height: side + 4 };
   withPaint(palette.navy, (paint) => canvas.drawRect(rim, paint));
   canvas.save();

@@ -43,7 +43,13 @@ export const strokeCircle = (canvas: SkCanvas, { x, y }: Point, radius: number, 
   stroke(style, (paint) => canvas.drawCircle(x, y, radius, paint));
 
 /** Spokes round a point, from radius `inner` to `outer`. */
-export function strokeCross(canvas: SkCanvas, at: Point, [inner, outer]: [number, number], style: Stroke, turn = 0): void {
+export function strokeCross(
+  canvas: SkCanvas,
+  at: Point,
+  [inner, outer]: [number, number],
+  style: Stroke,
+  turn = 0,
+): void {
   stroke(style, (paint) => {
     for (const quarter of [0, 1, 2, 3]) {
       const [cos, sin] = [Math.cos(turn + (quarter * Math.PI) / 2), Math.sin(turn + (quarter * Math.PI) / 2)];
@@ -56,7 +62,13 @@ export function strokeCross(canvas: SkCanvas, at: Point, [inner, outer]: [number
 export const textWidth = (text: string, font: SkFont): number =>
   font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, glyph) => sum + glyph, 0);
 
-export function drawText(canvas: SkCanvas, text: string, { x, y }: Point, colour: string, font: SkFont): void {
+export function drawText(
+  canvas: SkCanvas,
+  text: string,
+  { x, y }: Point,
+  colour: string,
+  font: SkFont,
+): void {
   withPaint(colour, (paint) => canvas.drawText(text, x, y, paint, font));
 }
 

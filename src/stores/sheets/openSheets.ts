@@ -30,13 +30,16 @@ export function patchOpenSheet(id: string, patch: Partial<OpenSheet>): void {
 }
 
 export function showSheet(id: string, stored: StoredSheet | null): void {
-  useOpenSheets.setState({ [id]: stored && { ...stored, past: [], future: [], searching: null, problem: null } });
+  useOpenSheets.setState({
+    [id]: stored && { ...stored, past: [], future: [], searching: null, problem: null },
+  });
 }
 
 /** Reads a sheet afresh, unless there is work on it that only memory is sure to have. */
 export async function refreshSheet(id: string): Promise<void> {
   if (openSheet(id)?.unsaved) return;
-  const stored = id === SAMPLE_ID ? { sheet: sampleWorksheet(), unsaved: true } : await loadWorksheet(store(), id);
+  const stored =
+    id === SAMPLE_ID ? { sheet: sampleWorksheet(), unsaved: true } : await loadWorksheet(store(), id);
   if (holders.has(id) && !openSheet(id)?.unsaved) showSheet(id, stored);
 }
 
@@ -69,13 +72,18 @@ export function changeSheet(id: string, change: SheetChange, { undoable = false 
   const open = openSheet(id);
   const sheet = open && change(open.sheet);
   if (!sheet || JSON.stringify(sheet) === JSON.stringify(open.sheet)) return;
-  keep(id, sheet, undoable ? { past: [...open.past, open.sheet], future: [] } : { past: [], future: [], problem: null });
+  keep(
+    id,
+    sheet,
+    undoable ? { past: [...open.past, open.sheet], future: [] } : { past: [], future: [], problem: null },
+  );
 }
 
 export function undo(id: string): void {
   const open = openSheet(id);
   const earlier = open?.past.at(-1);
-  if (open && earlier) keep(id, earlier, { past: open.past.slice(0, -1), future: [open.sheet, ...open.future] });
+  if (open && earlier)
+    keep(id, earlier, { past: open.past.slice(0, -1), future: [open.sheet, ...open.future] });
 }
 
 export function redo(id: string): void {

@@ -14,14 +14,19 @@ import { openSheet, patchOpenSheet, refreshSheet, showSheet } from './openSheets
 /** Returns the new sheet's id. */
 export async function startSheet(capture: Capture): Promise<string> {
   const { lastSetup, installationId } = useSettings.getState();
-  const sheet = await createDraft(capture, lastSetup, isOnline(useNetwork.getState()) ? null : installationId);
+  const sheet = await createDraft(
+    capture,
+    lastSetup,
+    isOnline(useNetwork.getState()) ? null : installationId,
+  );
   showSheet(sheet.photoId, { sheet, unsaved: true });
   return sheet.photoId;
 }
 
 /** Correcting an old target must not change what the next one is offered. */
 export function rememberSetup(sheet: Worksheet): void {
-  if (sheet.status === 'draft') changeSettings({ lastSetup: setupToRemember(sheet, useSettings.getState().lastSetup) });
+  if (sheet.status === 'draft')
+    changeSettings({ lastSetup: setupToRemember(sheet, useSettings.getState().lastSetup) });
 }
 
 export async function saveSheet(id: string): Promise<Target[]> {
@@ -41,11 +46,17 @@ export async function discardChanges(id: string): Promise<void> {
 }
 
 /** Deletes the sheet's targets, or only those that `chosen` picks. */
-export async function deleteFromSheet(id: string, chosen: (target: Target) => boolean = () => true): Promise<void> {
+export async function deleteFromSheet(
+  id: string,
+  chosen: (target: Target) => boolean = () => true,
+): Promise<void> {
   const targets = await transact(async (trx) => {
     await discardEdit(trx, id);
     return targetsOfPhoto(trx, id);
   });
-  await deleteWithUndo(targets.filter(chosen).map((target) => target.id), 'Target deleted');
+  await deleteWithUndo(
+    targets.filter(chosen).map((target) => target.id),
+    'Target deleted',
+  );
   patchOpenSheet(id, { unsaved: false });
 }

@@ -17,16 +17,24 @@ export async function seekMarks(id: string): Promise<void> {
   if (sheet?.progress.marks !== 'unsought') return;
   // A photo that cannot be read has no marks, and the next screen says why.
   const reading = await withSheetPhoto(sheet, findSheet).catch(() => NOT_FOUND);
-  if (reading.status === 'found' && reading.printScale !== null) changeSettings({ printScale: reading.printScale });
+  if (reading.status === 'found' && reading.printScale !== null)
+    changeSettings({ printScale: reading.printScale });
   const { printScale } = useSettings.getState();
-  changeSheet(id, (now) => (now.progress.marks === 'unsought' ? withSheetReading(now, reading, printScale) : now));
+  changeSheet(id, (now) =>
+    now.progress.marks === 'unsought' ? withSheetReading(now, reading, printScale) : now,
+  );
 }
 
 /** A failure here shows when the search itself needs the network. */
 export const warmUpSearch = (): void => void loadHoleNetwork().catch(() => undefined);
 
-const searchedWith = ({ photoToSheet, region, pxPerInch, bulletDiameterIn, earlierHoles }: Worksheet): string =>
-  JSON.stringify([photoToSheet, region, pxPerInch, bulletDiameterIn, earlierHoles]);
+const searchedWith = ({
+  photoToSheet,
+  region,
+  pxPerInch,
+  bulletDiameterIn,
+  earlierHoles,
+}: Worksheet): string => JSON.stringify([photoToSheet, region, pxPerInch, bulletDiameterIn, earlierHoles]);
 
 export async function searchHoles(id: string): Promise<void> {
   const open = openSheet(id);

@@ -14,7 +14,11 @@ const inTurn = createQueue();
 /** Enough to zoom in on a hole, and within every phone's limit for a texture. */
 const DISPLAY_PIXELS = 3_200_000;
 
-function cached<Value>(cache: Map<string, Promise<Value>>, id: string, make: () => Promise<Value>): Promise<Value> {
+function cached<Value>(
+  cache: Map<string, Promise<Value>>,
+  id: string,
+  make: () => Promise<Value>,
+): Promise<Value> {
   const value = cache.get(id) ?? make();
   cache.set(id, value);
   value.catch(() => cache.delete(id));
@@ -22,7 +26,10 @@ function cached<Value>(cache: Map<string, Promise<Value>>, id: string, make: () 
 }
 
 /** Work on photos takes turns, so a photo is never closed while it is being searched. */
-export const withSheetPhoto = <Result>(sheet: Worksheet, work: (photo: Photo) => Promise<Result>): Promise<Result> =>
+export const withSheetPhoto = <Result>(
+  sheet: Worksheet,
+  work: (photo: Photo) => Promise<Result>,
+): Promise<Result> =>
   inTurn(async () => work(await cached(photos, sheet.photoId, () => openSheetPhoto(sheet))));
 
 export const displayImage = (sheet: Worksheet): Promise<SkImage> =>
