@@ -85,7 +85,7 @@ function shapeOf(spots: Spot[], area: number): Shape | null {
   const expected = SQUARE_SIDE * Math.sqrt(area / (SPAN.width * SPAN.height));
   const errors = spots.map(({ size }) => Math.log(size / expected));
   const misfit = Math.abs(errors.reduce((sum, error) => sum + error, 0) / spots.length);
-  if (misfit > Math.log(SIZE_TOLERANCE)) return null;
+  if (area <= 0 || misfit > Math.log(SIZE_TOLERANCE)) return null;
   const merit = spots.reduce((sum, spot) => sum + spot.merit, 0) / spots.length;
   return { spots, merit: merit * (1 - misfit) * (spots.length === 4 ? FOURTH_BONUS : 1) };
 }

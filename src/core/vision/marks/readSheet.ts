@@ -10,7 +10,7 @@ import { guessUp } from './guessUp';
 import { findPaperEdges, PAPER_REACH } from './paperEdges';
 import { photoFault } from './photoFault';
 import { closeUpOf, samplerOf, type Picture } from './picture';
-import { readCode } from './readCode';
+import { readCode, type CodeReading } from './readCode';
 import { traceAims } from './traceAims';
 import type { Edge } from './traceEdges';
 
@@ -32,20 +32,26 @@ function anyAims(picture: Picture, sheetToPhoto: Matrix): Edge[] {
     .reduce((most, edges) => (edges.length > most.length ? edges : most));
 }
 
+/**
+ * Squares alone prove nothing, since other makers print them too. Nor does one strip, which would still read
+ * between two real squares if a hole had been taken for the third.
+ */
+function isOurs({ standing }: SquareFit, code: CodeReading, aimSeen: boolean): boolean {
+  if (code.kind !== 'read') return code.kind === 'unreadable' && aimSeen && standing === 'certain';
+  return standing === 'doubtful' ? aimSeen && code.bothStrips : aimSeen || code.bothStrips;
+}
+
 /** Reads everything else from a sheet whose squares are fitted. Null when it is not ours after all. */
 export async function readSheet(photo: Photo, squares: SquareFit): Promise<SheetReading | null> {
   const { sheetToPhoto } = squares;
   const picture = await closeUpOf(photo, sheetToPhoto, WHOLE_SHEET, SHEET_VIEW_PX_PER_INCH);
   const sample = samplerOf(picture, sheetToPhoto);
   const code = readCode(sample);
-  if (code.kind === 'foreign') return null;
   const word = code.kind === 'read' ? code.word : null;
 
   // Squares and aims look the same every way up, so the flip can wait until they are fitted.
   const aims = word ? traceAims(picture, sheetToPhoto, word.format).flat() : anyAims(picture, sheetToPhoto);
-  // Squares alone prove nothing, since other makers print them too. Nor does one strip, which would still read
-  // between two real squares if a hole had been taken for the third.
-  if (aims.length === 0 && !(code.kind === 'read' && code.bothStrips)) return null;
+  if (!isOurs(squares, code, aims.length > 0)) return null;
   const cause = photoFault(squares);
   if (cause) return { status: 'poor-photo', cause };
 

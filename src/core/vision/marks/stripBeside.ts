@@ -3,6 +3,7 @@ import type { Spot } from './measureSpot';
 import { GREEN, NOISE_FLOOR } from './picture';
 
 // Lengths are in sides of the square. A code strip runs from 2 to 12 sides away, before foreshortening.
+const CLEARING = 1.25;
 const FIRST_LOOK = 3.2;
 const FURTHER_LOOKS = [4, 4.8, 5.6, 6.4, 7.2];
 const SIDESTEPS = [0, -0.2, 0.2, -0.4, 0.4];
@@ -10,6 +11,8 @@ const FLANK = 0.85;
 const LEAST_CONTRAST = 1.35;
 /** A hole may break the strip once. */
 const MOST_GAPS = 1;
+/** A spot with no clearing between it and the strip is more likely one of the strip's own bars. */
+const JOINED_SHARE = 0.25;
 
 const RAYS = 80;
 const FLANK_RAYS = 3;
@@ -27,17 +30,22 @@ export function stripBeside({ rgba, width, height }: Raster, spot: Spot): number
       : rgba[((y | 0) * width + (x | 0)) * 4 + GREEN]! + NOISE_FLOOR;
   };
 
+  /** How far to the side the ink lies, if there is any. */
+  function inkAt(ray: number, out: number, ahead: number): number | undefined {
+    const paper = Math.min(levelAt(ray, out, ahead - FLANK), levelAt(ray, out, ahead + FLANK));
+    return SIDESTEPS.find((step) => levelAt(ray, out, ahead + step) * LEAST_CONTRAST < paper);
+  }
+
   function follow(ray: number): number {
     let gaps = 0;
     let drift = 0;
     for (const out of FURTHER_LOOKS) {
-      const ahead = drift * out;
-      const paper = Math.min(levelAt(ray, out, ahead - FLANK), levelAt(ray, out, ahead + FLANK));
-      const aside = SIDESTEPS.find((step) => levelAt(ray, out, ahead + step) * LEAST_CONTRAST < paper);
+      const aside = inkAt(ray, out, drift * out);
       if (aside !== undefined) drift += aside / out / 2;
       else if (++gaps > MOST_GAPS) return 0;
     }
-    return 1 / (1 + gaps);
+    const joined = inkAt(ray, CLEARING, 0) !== undefined;
+    return (joined ? JOINED_SHARE : 1) / (1 + gaps);
   }
 
   const ring = ANGLES.map((_, ray) => levelAt(ray, FIRST_LOOK, 0));
