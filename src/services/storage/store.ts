@@ -5,7 +5,8 @@ import type { Db } from './tables';
 let current: Db | undefined;
 const listeners = new Set<() => void>();
 
-const announce = (): void => listeners.forEach((listener) => listener());
+/** Has the screens read the store again. */
+export const announce = (): void => listeners.forEach((listener) => listener());
 
 /** Makes this the store that the app reads and writes, and closes the one before. */
 export async function openStore(connection: SqlConnection): Promise<void> {

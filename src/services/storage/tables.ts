@@ -25,6 +25,10 @@ export interface Tables extends HistoryTables {
   liveTargets: LiveTargetRow;
   /** Derived: one row for each ledger entry and analysed target. `price` is JSON. */
   movements: Omit<Movement, 'price'> & { price: string | null };
+  /** Why the server would not take a record. */
+  syncProblems: { id: string; reason: string };
+  /** Photos that the server lacks. One with a `failure` waits for the next launch. */
+  photoUploads: { photoId: string; failure: string | null };
   /** JSON values that belong to this store and never sync. */
   localValues: { key: string; value: string };
 }
