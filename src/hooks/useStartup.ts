@@ -2,9 +2,9 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { startCrashReports } from '@/services/crash/crashReports';
 import { claimDevice } from '@/services/startup/claimDevice';
-import { connect } from '@/services/storage/connection';
-import { openStore } from '@/services/storage/store';
+import { resumeAccount } from '@/stores/accountActions';
 import { loadSettings } from '@/stores/settingsStore';
 import { fontFiles } from '@/theme/typography';
 import { describeError } from '@/utils/errors';
@@ -15,12 +15,13 @@ interface Startup {
   retry: () => void;
 }
 
+startCrashReports();
 void preventAutoHideAsync();
 
 async function openData(): Promise<void> {
   await claimDevice();
   await loadSettings();
-  await openStore(await connect('targets.db'));
+  await resumeAccount();
 }
 
 export function useStartup(): Startup {

@@ -1,22 +1,21 @@
 import { create } from 'zustand';
-import type { StoreEntry } from '@/types/sync.types';
+import { FIRST_STORES } from '@/core/sync/storeChoice';
+import type { StoreList } from '@/types/sync.types';
 
-interface Account {
-  /** The store that the app shows. It keeps its owner after signing out. */
-  open: StoreEntry;
-  /** The stores of other accounts that have used this device. */
-  closed: StoreEntry[];
+interface Account extends StoreList {
   signedIn: boolean;
   /** The server ended the sign-in, not the user. */
   expired: boolean;
   /** Shown once, and never stored. */
   recoveryCode: string | null;
+  /** Goes up when the data on show is replaced, so that every screen starts anew. */
+  generation: number;
 }
 
 export const useAccount = create<Account>(() => ({
-  open: { file: 'targets.db', owner: null },
-  closed: [],
+  ...FIRST_STORES,
   signedIn: false,
   expired: false,
   recoveryCode: null,
+  generation: 0,
 }));

@@ -33,3 +33,10 @@ export interface StoreEntry {
   file: string;
   owner: StoreOwner | null;
 }
+
+export interface StoreList {
+  /** The store that the app shows. It keeps its owner after signing out. */
+  open: StoreEntry;
+  /** The stores of other accounts that have used this device. One with no owner is empty. */
+  closed: StoreEntry[];
+}

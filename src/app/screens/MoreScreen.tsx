@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { AccountCard } from '@/components/account/AccountCard';
+import { DeleteDataButton } from '@/components/account/DeleteDataButton';
 import { MoreLinks } from '@/components/account/MoreLinks';
 import { Preferences } from '@/components/account/Preferences';
 import { Screen } from '@/components/shared/Screen';
@@ -6,8 +8,10 @@ import { Screen } from '@/components/shared/Screen';
 export function MoreScreen(): ReactElement {
   return (
     <Screen tab title="More">
+      <AccountCard />
       <MoreLinks />
       <Preferences />
+      <DeleteDataButton />
     </Screen>
   );
 }

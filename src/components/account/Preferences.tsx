@@ -3,7 +3,9 @@ import { Field } from '@/components/forms/Field';
 import { Section } from '@/components/shared/Section';
 import { Segments } from '@/components/shared/Segments';
 import { Toggle } from '@/components/shared/Toggle';
+import { useAction } from '@/hooks/useAction';
 import { useUnits } from '@/hooks/useUnits';
+import { setReminders } from '@/stores/setReminders';
 import { changeSettings, useSettings } from '@/stores/settingsStore';
 
 const UNIT_CHOICES = [
@@ -14,6 +16,7 @@ const UNIT_CHOICES = [
 export function Preferences(): ReactElement {
   const units = useUnits();
   const reminders = useSettings((settings) => settings.reminders);
+  const switchReminders = useAction('Could not change reminders', setReminders);
   return (
     <Section title="Settings">
       {UNIT_CHOICES.map(({ key, label, off, on }) => (
@@ -33,7 +36,7 @@ export function Preferences(): ReactElement {
         label="Maintenance reminders"
         detail="A notification when a task is due"
         value={reminders}
-        onChange={(on) => changeSettings({ reminders: on })}
+        onChange={switchReminders.run}
       />
     </Section>
   );

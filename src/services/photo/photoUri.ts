@@ -1,6 +1,13 @@
 import { photoIdOf } from '@/core/records/fields';
+import { downloadPhoto } from '@/services/sync/downloadPhoto';
 import type { Target } from '@/types/target.types';
 import { localPhotoUri } from './photoFiles';
 
-/** Null when the photo cannot be had. */
-export const photoUri = (target: Target): Promise<string | null> => localPhotoUri(photoIdOf(target));
+/** Downloads a photo that was taken on another device. Null when it cannot be had. */
+export async function photoUri(target: Target): Promise<string | null> {
+  const photoId = photoIdOf(target);
+  const local = await localPhotoUri(photoId);
+  if (local || !target.photoLocalUri) return local;
+  await downloadPhoto(photoId);
+  return localPhotoUri(photoId);
+}

@@ -1,0 +1,2 @@
+/** The server that the page came from, unless the build names another. */
+export const DEFAULT_SERVER: string = process.env.EXPO_PUBLIC_SERVER_URL || window.location.origin;
