@@ -7,5 +7,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    launchOptions: launchOptions(),
+    serviceWorkers: 'block',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
 });

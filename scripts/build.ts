@@ -4,9 +4,17 @@ import { join } from 'node:path';
 import { buildSync } from 'esbuild';
 import { dependencies } from '../package.json';
 import { expo } from './expo';
+import { finishWeb } from './finishWeb';
 
 const WEB_STAMP = 'dist/web.stamp';
-const WEB_SETTINGS = ['index.web.ts', 'app.json', 'metro.config.js', 'package.json', 'scripts/build.ts'];
+const WEB_SETTINGS = [
+  'index.web.ts',
+  'app.json',
+  'metro.config.js',
+  'package.json',
+  'scripts/build.ts',
+  'scripts/finishWeb.ts',
+];
 const NOT_WEB = /^src.(cli|server)|\.(test|node)\.ts$/;
 
 function webFingerprint(): string {
@@ -19,13 +27,14 @@ function webFingerprint(): string {
   return hash.digest('hex');
 }
 
-function buildWeb(): void {
+async function buildWeb(): Promise<void> {
   const fingerprint = webFingerprint();
   if (existsSync(WEB_STAMP) && readFileSync(WEB_STAMP, 'utf8') === fingerprint) return;
   writeFileSync(WEB_STAMP, '');
   cpSync('node_modules/canvaskit-wasm/bin/full/canvaskit.wasm', 'public/canvaskit.wasm');
   cpSync('node_modules/@litertjs/core/wasm', 'public/litert', { recursive: true });
   expo(['export', '--platform', 'web', '--output-dir', 'dist/web']);
+  await finishWeb('dist/web');
   writeFileSync(WEB_STAMP, fingerprint);
 }
 
@@ -39,4 +48,4 @@ buildSync({
   external: Object.keys(dependencies),
   logLevel: 'warning',
 });
-buildWeb();
+void buildWeb();

@@ -4,7 +4,9 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { startCrashReports } from '@/services/crash/crashReports';
 import { claimDevice } from '@/services/startup/claimDevice';
+import { keepOfflineCopy } from '@/services/startup/offlineCopy';
 import { resumeAccount } from '@/stores/accountActions';
+import { notify } from '@/stores/promptStore';
 import { loadSettings } from '@/stores/settingsStore';
 import { fontFiles } from '@/theme/typography';
 import { describeError } from '@/utils/errors';
@@ -22,6 +24,7 @@ async function openData(): Promise<void> {
   await claimDevice();
   await loadSettings();
   await resumeAccount();
+  keepOfflineCopy((run) => notify({ message: 'A new version is ready', action: { label: 'Reload', run } }));
 }
 
 export function useStartup(): Startup {

@@ -10,7 +10,7 @@ export async function spawnServer(dataDir: string, env: Record<string, string> =
     env: { ...process.env, DATABASE_URL: '', ...env },
   });
   let log = '';
-  child.stderr.on('data', (text) => (log += text));
+  child.stderr.on('data', (text: Buffer) => (log += text));
   const closed = once(child, 'close');
   async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
     child.kill(signal);

@@ -1,5 +1,6 @@
 import { photoIdOf } from '@/core/records/fields';
 import { canBeLinkedTo, unlinked } from '@/core/sync/links';
+import { discardEdit } from '@/services/analysis/worksheetStorage';
 import { purgeRecords, storeRecords } from '@/services/storage/records';
 import { fromRow, ROWS_PER_STATEMENT } from '@/services/storage/rows';
 import type { Db } from '@/services/storage/tables';
@@ -57,7 +58,10 @@ export async function purgeDeleted(device: Device): Promise<void> {
       [...records, ...orphans].map(({ id }) => id),
     );
     // Before the commit, so that a purge that is cut short runs again and leaves no photo behind.
-    for (const photoId of await unusedPhotos(trx, photosOf(records))) await device.removePhoto(photoId);
+    for (const photoId of await unusedPhotos(trx, photosOf(records))) {
+      await discardEdit(trx, photoId);
+      await device.removePhoto(photoId);
+    }
   });
   device.announce();
 }
