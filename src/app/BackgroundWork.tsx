@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useWaitingDrafts } from '@/hooks/analyze/useWaitingDrafts';
+import { useReminders } from '@/hooks/gear/useReminders';
 import { watchNetwork } from '@/stores/networkStore';
 import { purgeWhileSignedOut } from '@/stores/syncDevice';
 
@@ -8,5 +9,6 @@ export function BackgroundWork(): null {
   useEffect(() => watchNetwork(), []);
   useWaitingDrafts();
   useEffect(() => purgeWhileSignedOut(), []);
+  useReminders();
   return null;
 }

@@ -10,6 +10,7 @@ import { ProgressScreen } from '@/app/screens/ProgressScreen';
 import { TargetsScreen } from '@/app/screens/TargetsScreen';
 import { Icon } from '@/components/shared/Icon';
 import type { IconName } from '@/components/shared/Icon';
+import { useTaskStatuses } from '@/hooks/gear/useTaskStatuses';
 import { palette } from '@/theme/palette';
 import { faces } from '@/theme/typography';
 import type { TabRoutes } from '@/types/navigation.types';
@@ -23,6 +24,7 @@ const icon = (name: IconName): BottomTabNavigationOptions => ({
 
 export function Tabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const due = useTaskStatuses()?.filter((status) => status.due).length;
   return (
     <Tab.Navigator
       screenOptions={{
@@ -39,7 +41,14 @@ export function Tabs(): ReactElement {
     >
       <Tab.Screen name="Analyze" component={AnalyzeScreen} options={icon('center-focus-strong')} />
       <Tab.Screen name="Targets" component={TargetsScreen} options={icon('adjust')} />
-      <Tab.Screen name="Gear" component={GearScreen} options={icon('inventory-2')} />
+      <Tab.Screen
+        name="Gear"
+        component={GearScreen}
+        options={{
+          ...icon('inventory-2'),
+          ...(due && { tabBarBadge: due, tabBarAccessibilityLabel: `Gear, ${due} due` }),
+        }}
+      />
       <Tab.Screen name="Progress" component={ProgressScreen} options={icon('show-chart')} />
       <Tab.Screen name="More" component={MoreScreen} options={icon('more-horiz')} />
     </Tab.Navigator>

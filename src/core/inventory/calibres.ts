@@ -5,7 +5,7 @@ export interface Calibre {
 
 /** Name, bullet diameter, and the other ways that people write it. */
 const TABLE: [string, number, ...string[]][] = [
-  ['.177 air', 0.177, '177', '4.5', '177 pellet'],
+  ['.177 air', 0.177, '177', '177 pellet'],
   ['.17 HMR', 0.172, '17'],
   ['.204 Ruger', 0.204, '204'],
   ['.22 air', 0.217, '5.5', '22 pellet'],
@@ -73,6 +73,8 @@ const spelling = (text: string): string =>
     .normalize('NFKC')
     .toLowerCase()
     .replace(/^\s*0(?=[.,])/, '')
+    // Points are dropped below, and 4.5 mm is not .45.
+    .replace(/^\s*4[.,]5(?!\d)/, '177')
     .replace(/[×*]/g, 'x')
     .replace(/magnum/g, 'mag')
     .replace(MAKERS_AND_UNITS, '')

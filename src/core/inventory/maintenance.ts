@@ -15,7 +15,7 @@ export interface TaskStatus {
   share: number;
 }
 
-export function statusOfTask(task: MaintenanceTask, firearm: Firearm, now: Date): TaskStatus {
+function statusOfTask(task: MaintenanceTask, firearm: Firearm, now: Date): TaskStatus {
   const rounds = Math.max(0, firearm.totalRounds - task.lastDoneRoundCount);
   const days = Math.max(0, differenceInCalendarDays(now, parseISO(task.lastDoneAt)));
   const share = Math.max(rounds / (task.intervalRounds ?? Infinity), days / (task.intervalDays ?? Infinity));

@@ -16,6 +16,8 @@ import { recipeSchemaFor, recipeValues } from './recipeForm';
 import type { RecipeValues } from './recipeForm';
 import { ANY_ROUNDS } from './rounds';
 
+export const typedBoxSize = typedNumber({ min: 1, max: 10_000, whole: true });
+
 const schemaWith = (units: Units, currency: string, recipe: z.ZodType<Recipe | null, RecipeValues>) =>
   z.object({
     name: typedName,
@@ -27,7 +29,7 @@ const schemaWith = (units: Units, currency: string, recipe: z.ZodType<Recipe | n
     quantityOnHand: optionalTypedNumber(ANY_ROUNDS),
     lowStockAt: optionalTypedNumber(ANY_ROUNDS),
     costPerBox: typedMoney(currency),
-    roundsPerBox: typedNumber({ min: 1, max: 10_000, whole: true }),
+    roundsPerBox: typedBoxSize,
     currency: typedCurrency,
     recipe,
     notes: typedNotes,
