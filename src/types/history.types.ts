@@ -18,23 +18,42 @@ export type Facet = keyof Facets;
 /** A facet that is left out matches everything, and one that is null matches targets that lack it. */
 export type HistoryFilter = Partial<Facets> & Pick<TargetFilter, 'sessionId' | 'fromDay' | 'toDay'>;
 
+/** The shots that a comparison is about. */
+export interface Scope {
+  filter: HistoryFilter;
+  flyers: boolean;
+}
+
 /** Why a group stays out of verdicts. */
 export type Doubt = 'unreviewed' | 'unplaced';
 
 export type SizeMetric = 'groupMoa' | 'esMoa' | 'meanRadiusMoa';
 
-/** The sums, in MOA, of the groups that agree in session, gear, distance and doubt. */
-export interface Cell extends Facets, Sums {
-  sessionId: string | null;
-  day: string;
+export type Sizes = Record<SizeMetric, number>;
+
+/** The sums, in MOA, of the groups that agree in gear, distance, doubt and perhaps one condition. */
+export interface Cell extends Omit<Facets, Condition>, Partial<Bands>, Sums {
   doubt: Doubt | null;
-  /** Both are over the sized groups, and are 0 without any. */
-  total: Record<SizeMetric, number>;
-  best: Record<SizeMetric, number>;
+  /** Both are over the sized groups, and mean nothing without any. */
+  total: Sizes;
+  best: Sizes;
 }
 
-/** One target's size, for the chart. */
-export interface SizedTarget extends Record<SizeMetric, number> {
+/** The sums, in MOA, of one session's groups that agree in distance and doubt. */
+export interface SessionSums extends Sums {
+  sessionId: string | null;
+  day: string;
+  distanceYd: number;
+  doubt: Doubt | null;
+}
+
+/** The average sizes of one day's groups. */
+export interface SizedDay extends Sizes {
+  day: string;
+  groups: number;
+}
+
+export interface SizedTarget extends Sizes {
   id: string;
   day: string;
 }
@@ -45,4 +64,9 @@ export interface Catalog {
   ammunition: Map<string, Ammunition>;
   /** The unit in which each distance was typed. */
   distances: Map<number, DistanceUnit>;
+}
+
+export interface Pooled {
+  cells: Cell[];
+  catalog: Catalog;
 }

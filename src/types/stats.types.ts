@@ -26,8 +26,3 @@ export interface Sums {
 
 /** Two sides' shots under the same circumstances, such as one rifle at one distance. */
 export type Stratum = [a: Sums, b: Sums];
-
-/** Side A's σ over side B's, with the F test's p. */
-export interface Ratio extends Estimate {
-  p: number;
-}

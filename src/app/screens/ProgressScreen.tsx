@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/shared/Screen';
+import { ProgressBoard } from '@/components/progress/ProgressBoard';
 
 export function ProgressScreen(): ReactElement {
-  return <Screen tab title="Progress" />;
+  return <ProgressBoard />;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { OptionsDialog } from '@/components/modals/OptionsDialog';
 import { facetLabel, facetTitle, facetValues } from '@/core/history/facets';
-import { FILTERS, filterTitle, filterValue, isSet } from '@/core/history/filters';
+import { FILTERS, filtersIn, filterTitle, filterValue } from '@/core/history/filters';
 import type { FilterName } from '@/core/history/filters';
 import { useCatalog } from '@/hooks/compare/useCatalog';
 import { useRecord } from '@/hooks/useRecord';
@@ -17,20 +17,20 @@ import { SessionFilterDialog } from './SessionFilterDialog';
 interface Props {
   filter: HistoryFilter;
   onChange: (filter: HistoryFilter) => void;
-  /** What the screen is held to, and so does not offer. */
-  fixed?: HistoryFilter;
+  /** Filters that this screen does not offer. */
+  without?: FilterName[];
 }
 
 /** A row of chips, those in use first so that none narrows the screen unseen. */
-export function FilterBar({ filter, onChange, fixed = {} }: Props): ReactElement {
+export function FilterBar({ filter, onChange, without = [] }: Props): ReactElement {
   const [open, setOpen] = useState<FilterName | null>(null);
   const units = useUnits();
   const catalog = useCatalog();
   const session = useRecord('session', filter.sessionId ?? null);
   if (!catalog) return <View style={styles.bar} />;
 
-  const offered = FILTERS.filter((name) => !isSet(fixed, name));
-  const used = offered.filter((name) => isSet(filter, name));
+  const offered = FILTERS.filter((name) => !without.includes(name));
+  const used = filtersIn(filter);
   const onClose = (): void => setOpen(null);
   const change = (changes: HistoryFilter): void => onChange({ ...filter, ...changes });
   return (

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { IconButton } from '@/components/shared/IconButton';
 import { listContent, Screen } from '@/components/shared/Screen';
-import { narrows } from '@/core/history/filters';
+import { filtersIn, narrows } from '@/core/history/filters';
+import { useExport } from '@/hooks/compare/useExport';
 import { useSelection } from '@/hooks/compare/useSelection';
 import { useTargetPages } from '@/hooks/compare/useTargetPages';
 import { useGearNames } from '@/hooks/useGearNames';
@@ -24,22 +26,30 @@ interface Props {
   compareWith?: string;
 }
 
-export function TargetBrowser({ fixed, compareWith, ...screen }: Props): ReactElement {
+export function TargetBrowser({ fixed = {}, compareWith, ...screen }: Props): ReactElement {
   const [own, setOwn] = useState<HistoryFilter>({});
   const filter = { ...fixed, ...own };
   const { items, loadMore } = useTargetPages(filter);
   const selection = useSelection(compareWith);
   const gearNames = useGearNames();
+  const exporting = useExport(filter);
+  const { navigate } = useNavigation();
   const { chosen } = selection;
   const any = !!items?.length;
   const actions = chosen ? (
     <IconButton icon="close" label="Stop selecting" onPress={selection.stop} />
   ) : (
-    any && <IconButton icon="checklist" label="Select targets" onPress={selection.start} />
+    any && (
+      <>
+        <IconButton icon="ios-share" label="Export" disabled={exporting.busy} onPress={exporting.run} />
+        <IconButton icon="leaderboard" label="Compare by" onPress={() => navigate('CompareBy', { filter })} />
+        <IconButton icon="checklist" label="Select targets" onPress={selection.start} />
+      </>
+    )
   );
   return (
     <Screen {...screen} list actions={actions} footer={chosen && <SelectionBar selection={selection} />}>
-      {(any || narrows(own)) && <FilterBar filter={own} fixed={fixed} onChange={setOwn} />}
+      {(any || narrows(own)) && <FilterBar filter={own} without={filtersIn(fixed)} onChange={setOwn} />}
       <FlatList
         key={JSON.stringify(own)}
         testID="targets"

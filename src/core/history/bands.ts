@@ -1,3 +1,4 @@
+import { LIGHT_NAMES } from '@/core/sessions/conditions';
 import type { Bands, Condition } from '@/types/history.types';
 import type { Session } from '@/types/session.types';
 import type { Units } from '@/types/settings.types';
@@ -13,7 +14,7 @@ interface Banding {
 const among = (edges: number[], value: number | null): number | null =>
   value === null ? null : edges.filter((edge) => Number(value.toFixed(2)) > edge).length;
 
-const LIGHTS = ['sun', 'overcast', 'low'];
+const LIGHTS = ['sun', 'overcast', 'low'] as const;
 
 /** Stores keep each session's bands, so a change to an edge needs a migration. */
 export const BANDINGS: Record<Condition, Banding> = {
@@ -25,7 +26,7 @@ export const BANDINGS: Record<Condition, Banding> = {
   },
   windDirection: {
     title: 'Wind direction',
-    labels: ['Headwind', 'From the right', 'Tailwind', 'From the left'],
+    labels: ['Headwind', 'Wind from the right', 'Tailwind', 'Wind from the left'],
     bandOf: ({ windDirDeg }) => (windDirDeg === null ? null : Math.floor((windDirDeg + 45) / 90) % 4),
   },
   temperature: {
@@ -47,7 +48,7 @@ export const BANDINGS: Record<Condition, Banding> = {
   },
   light: {
     title: 'Light',
-    labels: ['Sun', 'Overcast', 'Low light'],
+    labels: LIGHTS.map((light) => LIGHT_NAMES[light]),
     bandOf: ({ light }) => light && LIGHTS.indexOf(light),
   },
 };

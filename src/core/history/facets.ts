@@ -6,7 +6,7 @@ import { BANDINGS, bandLabels, CONDITIONS } from './bands';
 
 type FacetValue = Facets[Facet];
 
-export const FACETS: Facet[] = ['firearmId', 'ammoId', 'distanceYd', ...CONDITIONS];
+const FACETS: Facet[] = ['firearmId', 'ammoId', 'distanceYd', ...CONDITIONS];
 
 const TITLES = { firearmId: 'Firearm', ammoId: 'Ammunition', distanceYd: 'Distance' };
 
@@ -25,12 +25,19 @@ export function facetLabel(facet: Facet, value: FacetValue, catalog: Catalog, un
   return ammo ? ammunitionName(ammo) : 'No ammunition';
 }
 
+/** The same where no heading says which facet it is: "Wind over 5 mph". */
+export function facetName(facet: Facet, value: FacetValue, catalog: Catalog, units: Units): string {
+  const label = facetLabel(facet, value, catalog, units);
+  if (!isCondition(facet) || (value !== null && !/\d/.test(label))) return label;
+  return `${facetTitle(facet)} ${label.charAt(0).toLowerCase()}${label.slice(1)}`;
+}
+
 /** Names every facet that is given. */
-export const facetsLabel = (facets: Partial<Facets>, catalog: Catalog, units: Units): string =>
+export const facetsName = (facets: Partial<Facets>, catalog: Catalog, units: Units): string =>
   joinParts(
     ...FACETS.map((facet) => {
       const value = facets[facet];
-      return value !== undefined && facetLabel(facet, value, catalog, units);
+      return value !== undefined && facetName(facet, value, catalog, units);
     }),
   );
 
@@ -41,7 +48,7 @@ export function facetValues(facet: Facet, { firearms, ammunition, distances }: C
   return [...(facet === 'firearmId' ? firearms : ammunition).keys(), null];
 }
 
-export const pickFacets = (from: Facets, facets: readonly Facet[]): Partial<Facets> =>
+export const pickFacets = (from: Partial<Facets>, facets: readonly Facet[]): Partial<Facets> =>
   Object.fromEntries(facets.map((facet) => [facet, from[facet]]));
 
 /** Equal for two things that agree in these facets. */

@@ -3,7 +3,7 @@ import type { Catalog, Facet, HistoryFilter } from '@/types/history.types';
 import type { Session } from '@/types/session.types';
 import type { Units } from '@/types/settings.types';
 import { CONDITIONS } from './bands';
-import { facetLabel, facetTitle, isCondition } from './facets';
+import { facetName, facetTitle } from './facets';
 
 export type FilterName = Facet | 'sessionId' | 'dates';
 
@@ -16,17 +16,19 @@ export const FILTERS: FilterName[] = [
   ...CONDITIONS,
 ];
 
-export const isSet = (filter: HistoryFilter, name: FilterName): boolean =>
-  (name === 'dates' ? (filter.fromDay ?? filter.toDay) : filter[name]) !== undefined;
+export const filtersIn = (filter: HistoryFilter): FilterName[] =>
+  FILTERS.filter(
+    (name) => (name === 'dates' ? (filter.fromDay ?? filter.toDay) : filter[name]) !== undefined,
+  );
 
-export const narrows = (filter: HistoryFilter): boolean => FILTERS.some((name) => isSet(filter, name));
+export const narrows = (filter: HistoryFilter): boolean => filtersIn(filter).length > 0;
 
 export function filterTitle(name: FilterName): string {
   if (name === 'dates') return 'Dates';
   return name === 'sessionId' ? 'Session' : facetTitle(name);
 }
 
-function daysLabel({ fromDay, toDay }: HistoryFilter): string | undefined {
+export function daysLabel({ fromDay, toDay }: HistoryFilter): string | undefined {
   if (!fromDay) return toDay && `Until ${formatDay(toDay)}`;
   if (!toDay) return `From ${formatDay(fromDay)}`;
   return fromDay === toDay ? formatDay(fromDay) : `${formatDay(fromDay)} – ${formatDay(toDay)}`;
@@ -44,6 +46,5 @@ export function filterValue(name: FilterName, filter: HistoryFilter, names: Name
   const value = filter[name];
   if (value === undefined) return undefined;
   if (name === 'sessionId') return names.session ? sessionName(names.session) : 'One session';
-  const label = facetLabel(name, value, names.catalog, names.units);
-  return isCondition(name) ? `${facetTitle(name)} · ${label}` : label;
+  return facetName(name, value, names.catalog, names.units);
 }

@@ -1,3 +1,4 @@
+import { centroid, subtract } from '@/core/geometry/points';
 import { measureTarget, offsetsOf, unplacedShots } from '@/core/measure/group';
 import { inchesToMoa } from '@/core/measure/units';
 import type { Point } from '@/types/geometry.types';
@@ -7,7 +8,7 @@ import type { Shot, Target } from '@/types/target.types';
 export const countedShots = ({ shots }: Target, flyers: boolean): Shot[] =>
   flyers ? shots : shots.filter(({ flyer }) => !flyer);
 
-export const toMoa = ({ x, y }: Point, distanceYd: number): Point => ({
+const toMoa = ({ x, y }: Point, distanceYd: number): Point => ({
   x: inchesToMoa(x, distanceYd),
   y: inchesToMoa(y, distanceYd),
 });
@@ -15,6 +16,11 @@ export const toMoa = ({ x, y }: Point, distanceYd: number): Point => ({
 /** MOA right of and above each shot's own aim. */
 export const anglesOf = (target: Target, shots: readonly Shot[]): Point[] =>
   offsetsOf(target, shots).map((offset) => toMoa(offset, target.distanceYd));
+
+export function aboutCentre(group: readonly Point[]): Point[] {
+  const centre = centroid(group);
+  return group.map((shot) => subtract(shot, centre));
+}
 
 /** All null for fewer than two shots. */
 export function sizesOf(target: Target, shots: readonly Shot[]): Record<SizeMetric, number | null> {

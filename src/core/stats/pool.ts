@@ -1,6 +1,6 @@
 import { centroid, distance } from '@/core/geometry/points';
 import type { Point } from '@/types/geometry.types';
-import type { Sums } from '@/types/stats.types';
+import type { Stratum, Sums } from '@/types/stats.types';
 
 export const NO_SUMS: Sums = {
   groups: 0,
@@ -66,3 +66,9 @@ export const hasSpread = (sums: Sums): boolean => sums.rSquared > LEAST_SPREAD;
 
 /** s, before the correction for bias. */
 export const rawSigma = (sums: Sums): number => Math.sqrt(sums.rSquared / degreesOfFreedom(sums));
+
+/** How much a stratum can say about the gap between its sides: the inverse of 1/mA + 1/mB. */
+export const stratumWeight = ([a, b]: Stratum): number => 1 / (1 / freeShots(a) + 1 / freeShots(b));
+
+/** The mean offset from the aim. */
+export const impactOf = ({ x, y, shots }: Sums): Point => ({ x: x / shots, y: y / shots });

@@ -7,7 +7,7 @@ import { fromRow } from '../rows';
 import type { Db, Tables } from '../tables';
 import { matching } from './matching';
 
-export const PAGE_SIZE = 30;
+const PAGE_SIZE = 30;
 
 /** Times can be equal, so the id breaks ties. */
 export type Cursor = Pick<Target, 'createdAt' | 'id'>;
@@ -35,6 +35,18 @@ const listing = (db: Db, filter: HistoryFilter): Listing =>
     .leftJoin('liveSessions as s', 's.id', 't.sessionId')
     .where(matching(filter)) as Listing;
 
+async function readListed(query: Listing): Promise<ListedTarget[]> {
+  const rows = await query
+    .innerJoin('records', 'records.id', 't.id')
+    .selectAll('records')
+    .select(sql<string | null>`s.day`.as('day'))
+    .execute();
+  return rows.map(({ day, ...row }) => {
+    const target = fromRow<'target'>(row);
+    return { target, day: day ?? dayOf(shotAt(target)) };
+  });
+}
+
 /** Newest first. */
 export async function targetPage(
   db: Db,
@@ -44,21 +56,19 @@ export async function targetPage(
 ): Promise<TargetPage> {
   const all = listing(db, filter);
   const rest = after ? all.where(sql<boolean>`(t.createdAt, t.id) < (${after.createdAt}, ${after.id})`) : all;
-  const rows = await rest
-    .innerJoin('records', 'records.id', 't.id')
-    .selectAll('records')
-    .select(sql<string | null>`s.day`.as('day'))
-    .orderBy('t.createdAt', 'desc')
-    .orderBy('t.id', 'desc')
-    .limit(size + 1)
-    .execute();
-  const items = rows.slice(0, size).map(({ day, ...row }) => {
-    const target = fromRow<'target'>(row);
-    return { target, day: day ?? dayOf(shotAt(target)) };
-  });
-  const last = rows.length > size && items.at(-1)?.target;
+  const listed = await readListed(
+    rest
+      .orderBy('t.createdAt', 'desc')
+      .orderBy('t.id', 'desc')
+      .limit(size + 1),
+  );
+  const items = listed.slice(0, size);
+  const last = listed.length > size && items.at(-1)?.target;
   return { items, next: last ? { createdAt: last.createdAt, id: last.id } : null };
 }
+
+export const listedTargets = (db: Db, ids: readonly string[]): Promise<ListedTarget[]> =>
+  readListed(listing(db, {}).where('t.id', 'in', ids));
 
 export async function countTargets(db: Db, filter: HistoryFilter): Promise<number> {
   const { count } = await listing(db, filter)

@@ -5,6 +5,7 @@ export const history = [
     groups integer not null, shots integer not null, x real not null, y real not null, rSquared real not null,
     sizedGroups integer not null, u real not null, uSquared real not null, meanU real not null,
     meanUSquared real not null, groupMoa real, esMoa real, meanRadiusMoa real, primary key (id, flyers))`,
+  `create index sumsByAge on groupSums (createdAt)`,
   `create index sumsByDistance on groupSums (distanceYd, distanceUnit)`,
   `create table liveSessions (
     id text primary key, day text not null, wind integer, windDirection integer, temperature integer,
