@@ -2,12 +2,14 @@
 import { Command } from 'commander';
 import { describeError } from '@/utils/errors';
 import { version } from '../../package.json';
+import { compareCommand } from './compare';
 import { serveCommand } from './serve';
 
 // Each command loads its heavy parts inside its action, so that the others start quickly.
 new Command('target-analysis')
   .description('Measure shooting groups from photos.')
   .version(version)
+  .addCommand(compareCommand)
   .addCommand(serveCommand)
   .parseAsync()
   .catch((error: unknown) => {

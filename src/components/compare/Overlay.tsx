@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '@/components/shared/Row';
 import { Segments } from '@/components/shared/Segments';
 import { Txt } from '@/components/shared/Txt';
 import { roundStep } from '@/core/history/axis';
@@ -12,7 +11,7 @@ import { useUnits } from '@/hooks/useUnits';
 import { useFlyers } from '@/stores/flyerStore';
 import { space } from '@/theme/spacing';
 import type { Target } from '@/types/target.types';
-import { Mark } from './Mark';
+import { Legend } from './Legend';
 import { ShotPlot } from './ShotPlot';
 
 const CENTRES = [
@@ -34,21 +33,13 @@ export function Overlay({ targets }: { targets: Target[] }): ReactElement {
   return (
     <View style={styles.overlay}>
       <ShotPlot label={label} groups={groups} reach={reach} gridStep={gridStep} />
-      <Row wrap style={styles.legend}>
-        {targets.map(({ id }, index) => (
-          <Mark key={id} index={index} />
-        ))}
-        <Txt look="secondary" tone="muted" style={styles.scale}>
-          Grid {trimmed(gridStep, 2)} {unit}
-        </Txt>
-      </Row>
+      <Txt look="caption" tone="muted" centred>
+        Each square is {trimmed(gridStep, 2)} {unit}
+      </Txt>
+      <Legend targets={targets} />
       <Segments label="Centre each group on" options={CENTRES} value={centre} onChange={setCentre} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  overlay: { gap: space.s },
-  legend: { columnGap: space.m },
-  scale: { marginLeft: 'auto' },
-});
+const styles = StyleSheet.create({ overlay: { gap: space.s } });

@@ -30,7 +30,7 @@ export function SideCard({ side, comparison, plotScale }: Props): ReactElement {
   const filter = { ...scope.filter, ...side.facets };
   const shots = usePooledShots({ ...scope, filter }) ?? [];
   const radius = meanRadiusOf(side);
-  const shift = shiftText(side, sides, dimension);
+  const shift = shiftText(side, sides, dimension, units);
   const open = (): void => navigate('TargetList', { title: side.name, filter });
   return (
     <Card testID="side" onPress={open}>

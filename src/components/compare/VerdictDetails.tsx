@@ -21,9 +21,9 @@ export function VerdictDetails({
   return (
     <Dialog title="How this was decided" onClose={onClose}>
       <Txt look="secondary">
-        A single group is mostly luck, so every shot is measured from its own group’s centre and pooled. Two
-        sides meet only on shots with the same {matchedOn}. One is named tighter when two tests agree that
-        luck would do this less than 1 time in 20
+        One group says little, so every shot is measured from its own group’s centre and pooled. Two sides
+        meet only on shots with the same {matchedOn}. One is named tighter when two tests agree that luck
+        would do this less than 1 time in 20
         {matchups.length > 1 && `, allowing for all ${matchups.length} matchups`}.
       </Txt>
       {matchups.slice(0, MOST_SHOWN).map((matchup, index) => (

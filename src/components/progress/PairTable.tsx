@@ -19,6 +19,8 @@ interface Props {
   onChoose: (pair: Side) => void;
 }
 
+const NO_BREAK = '\u00A0';
+
 export function PairTable({ pairs, catalog, metric, onChoose }: Props): ReactElement {
   const units = useUnits();
   return (
@@ -51,7 +53,7 @@ export function PairTable({ pairs, catalog, metric, onChoose }: Props): ReactEle
               <Txt look="caption" tone="accent">
                 {joinParts(
                   facetLabel('ammoId', pair.facets.ammoId ?? null, catalog, units),
-                  plural(pair.sums.sizedGroups, 'group'),
+                  plural(pair.sums.sizedGroups, 'group').replace(' ', NO_BREAK),
                 )}
               </Txt>
             </View>

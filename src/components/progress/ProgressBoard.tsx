@@ -27,7 +27,7 @@ export function ProgressBoard(): ReactElement {
   );
   return (
     <Screen tab list title="Progress" footer={any && compare}>
-      {(any || narrows(filter)) && <FilterBar filter={filter} onChange={onChange} />}
+      {(any || narrows(filter)) && <FilterBar filter={filter} without={['sessionId']} onChange={onChange} />}
       <ScrollView ref={scroller} contentContainerStyle={[listContent, styles.content]}>
         {report && any && <ProgressView report={report} filter={filter} onChange={onChange} />}
         {report && !any && (

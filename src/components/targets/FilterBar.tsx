@@ -35,12 +35,7 @@ export function FilterBar({ filter, onChange, without = [] }: Props): ReactEleme
   const change = (changes: HistoryFilter): void => onChange({ ...filter, ...changes });
   return (
     <View style={styles.bar}>
-      <ScrollView
-        key={used.join()}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
+      <ScrollView key={used.join()} horizontal contentContainerStyle={styles.chips}>
         {used.length > 0 && <FilterChip title="Clear" icon="close" onPress={() => onChange({})} />}
         {[...new Set([...used, ...offered])].map((name) => (
           <FilterChip

@@ -8,6 +8,8 @@ type FacetValue = Facets[Facet];
 
 const FACETS: Facet[] = ['firearmId', 'ammoId', 'distanceYd', ...CONDITIONS];
 
+export const NOT_RECORDED = 'Not recorded';
+
 const TITLES = { firearmId: 'Firearm', ammoId: 'Ammunition', distanceYd: 'Distance' };
 
 export const isCondition = (facet: Facet): facet is Condition => facet in BANDINGS;
@@ -16,7 +18,7 @@ export const facetTitle = (facet: Facet): string =>
   isCondition(facet) ? BANDINGS[facet].title : TITLES[facet];
 
 export function facetLabel(facet: Facet, value: FacetValue, catalog: Catalog, units: Units): string {
-  if (isCondition(facet)) return bandLabels(facet, units)[value as number] ?? 'Not recorded';
+  if (isCondition(facet)) return bandLabels(facet, units)[value as number] ?? NOT_RECORDED;
   if (facet === 'firearmId') return catalog.firearms.get(value as string)?.name ?? 'No firearm';
   if (facet === 'distanceYd') {
     return formatDistance(value as number, catalog.distances.get(value as number) ?? 'yd');

@@ -10,7 +10,7 @@ export function matchupFacts({ decided, ratio, p, strata }: Matchup): [string, s
     sumBy(strata, (stratum) => stratum[side].shots).toLocaleString('en-US');
   return [
     ['Result', decided ? 'Tighter' : 'Too close to call'],
-    ['95% range', rangeWords({ interval: ratio.interval() })],
+    ['95% range', rangeWords(ratio.interval())],
     ['Shots used', `${shots(0)} and ${shots(1)}`],
     ['Ratio of spread', ratio.value.toFixed(2)],
     ['p, weaker test', pText(p)],

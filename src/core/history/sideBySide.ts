@@ -4,8 +4,10 @@ import { measureTarget, offsetsOf } from '@/core/measure/group';
 import { MM_PER_INCH } from '@/core/measure/units';
 import { sumsOf } from '@/core/stats/pool';
 import type { Point } from '@/types/geometry.types';
+import type { Catalog } from '@/types/history.types';
 import type { Units } from '@/types/settings.types';
 import type { Target, TargetMetrics } from '@/types/target.types';
+import { facetsName, pickFacets } from './facets';
 import { anglesOf, countedShots, doubtAbout, sizesOf } from './groupFigures';
 import { eachSize, sideOf } from './sides';
 import { verdictOn } from './verdict';
@@ -21,6 +23,14 @@ export function whyNotComparable(targets: readonly Pick<Target, 'status'>[]): st
 }
 
 export const letterOf = (index: number): string => String.fromCharCode(65 + index);
+
+/** For each target, whatever gear and distance it does not share with all the others. */
+export function distinctions(targets: readonly Target[], catalog: Catalog, units: Units): string[] {
+  const differing = (['firearmId', 'ammoId', 'distanceYd'] as const).filter(
+    (facet) => new Set(targets.map((target) => target[facet])).size > 1,
+  );
+  return targets.map((target) => facetsName(pickFacets(target, differing), catalog, units));
+}
 
 const METRICS: [label: string, keyof TargetMetrics, Axis?][] = [
   ['Group size, edge to edge', 'groupIn'],

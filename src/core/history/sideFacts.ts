@@ -2,6 +2,7 @@ import { subtract } from '@/core/geometry/points';
 import { boxPrice, eachText } from '@/core/inventory/costPerRound';
 import { amountFor } from '@/core/inventory/money';
 import { formatMils, formatMoa, NO_FIGURE } from '@/core/measure/formatting';
+import { moaToMils } from '@/core/measure/units';
 import { impactOf } from '@/core/stats/pool';
 import { PER_SIGMA, scaled } from '@/core/stats/sigma';
 import type { Point } from '@/types/geometry.types';
@@ -30,13 +31,15 @@ function impactShift(side: Side, from: Side): Point | null {
 const angleText = (moa: number | null, { mils }: Units): string =>
   mils && moa !== null ? `${formatMoa(moa)}\n${formatMils(moa)}` : formatMoa(moa);
 
-/** "0.20 R, 0.35 U MOA" */
-function offsetText({ x, y }: Point): string {
-  const part = (moa: number, sides: string): string => {
-    const figure = Math.abs(moa).toFixed(2);
-    return Number(figure) === 0 ? figure : `${figure} ${sides.charAt(moa < 0 ? 1 : 0)}`;
+/** "0.20 R, 0.35 U MOA", in each angle that the user wants. */
+function offsetTexts({ x, y }: Point, { mils }: Units): string[] {
+  const part = (angle: number, sides: string): string => {
+    const figure = Math.abs(angle).toFixed(2);
+    return Number(figure) === 0 ? figure : `${figure} ${sides.charAt(angle < 0 ? 1 : 0)}`;
   };
-  return `${part(x, 'RL')}, ${part(y, 'UD')} MOA`;
+  const text = (factor: number, unit: string): string =>
+    `${part(x * factor, 'RL')}, ${part(y * factor, 'UD')} ${unit}`;
+  return [text(1, 'MOA'), ...(mils ? [text(moaToMils(1), 'mil')] : [])];
 }
 
 /** Today's prices, averaged over the side's shots, for each currency. Null when none has a price. */
@@ -64,17 +67,22 @@ export const sideFacts = (side: Side, catalog: Catalog, units: Units): [string, 
   ['Average group', angleText(side.average?.groupMoa ?? null, units)],
   ['Best group', angleText(side.best?.groupMoa ?? null, units)],
   ['Likely 5-shot spread', angleText(side.sigma && side.sigma.value * PER_SIGMA.fiveShotSpread, units)],
-  ['From aim', offsetText(impactOf(side.sums))],
+  ['From aim', offsetTexts(impactOf(side.sums), units).join('\n')],
   ['Cost per round', sideCostText(side, catalog) ?? NO_FIGURE],
 ];
 
 /** The shift from the first side above that it can be matched with. Two firearms have two zeros, and so no shift. */
-export function shiftText(side: Side, sides: readonly Side[], dimension: Dimension): string | null {
+export function shiftText(
+  side: Side,
+  sides: readonly Side[],
+  dimension: Dimension,
+  units: Units,
+): string | null {
   const sameZero = (other: Side): boolean =>
     matchedFacets(dimension).includes('firearmId') || other.facets.firearmId === side.facets.firearmId;
   for (const other of sides.slice(0, sides.indexOf(side)).filter(sameZero)) {
     const shift = impactShift(side, other);
-    if (shift) return `Point of impact shifts ${offsetText(shift)} from ${other.name}`;
+    if (shift) return `Point of impact shifts ${offsetTexts(shift, units).join(' or ')} from ${other.name}`;
   }
   return null;
 }

@@ -7,7 +7,7 @@ import { groupBy } from '@/utils/groupBy';
 import { sumBy } from '@/utils/sumBy';
 import { conditionOf, matchedFacets, sideFacets } from './dimensions';
 import type { Dimension } from './dimensions';
-import { facetsKey, facetsName, pickFacets } from './facets';
+import { facetsKey, facetsName, NOT_RECORDED, pickFacets } from './facets';
 
 /** All the shots of one load, firearm, pair, distance or band. Angles are in MOA. */
 export interface Side {
@@ -67,7 +67,10 @@ export function sidesOf({ cells, catalog }: Pooled, dimension: Dimension, units:
     (ordinal ? side.facets[ordinal] : side.sigma?.value) ?? Number.MAX_VALUE;
   return [...groupBy(cells, (cell) => facetsKey(cell, facets))]
     .map(([key, own]) => sideOf(key, own, dimension))
-    .map((side) => ({ ...side, name: facetsName(side.facets, catalog, units) }))
+    .map((side) => ({
+      ...side,
+      name: side.recorded || !conditionOf(dimension) ? facetsName(side.facets, catalog, units) : NOT_RECORDED,
+    }))
     .sort((a, b) => Number(b.recorded) - Number(a.recorded) || rank(a) - rank(b));
 }
 

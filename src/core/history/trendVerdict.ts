@@ -18,7 +18,7 @@ function detailOf(trend: Trend | null, sessions: number): string {
   if (!trend) return 'A trend needs three sessions at one distance, on different days.';
   const over = `Over ${plural(sessions, 'session')}`;
   if (trend.direction === 'unclear')
-    return `${over}, the shots fit anything from ${rangeWords(trend.change)}.`;
+    return `${over}, the shots fit anything from ${rangeWords(trend.change.interval)}.`;
   const { change, range } = changeWords(trend.change);
   return `${over}, groups have become ${change} (${range}).`;
 }

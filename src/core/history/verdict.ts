@@ -1,4 +1,6 @@
+import type { Ratio } from '@/core/stats/ratio';
 import { moreShotsNeeded } from '@/core/stats/shotsNeeded';
+import type { Stratum } from '@/types/stats.types';
 import { groupBy } from '@/utils/groupBy';
 import { sumBy } from '@/utils/sumBy';
 import { conditionOf, dimensionTitle, matchedWords } from './dimensions';
@@ -27,13 +29,17 @@ export interface Verdict {
 
 const NOT_A_CAUSE = 'This is what happened on those days, which may have differed in other ways too.';
 
+/** What follows "Too close to call". The ratio is the tighter side's σ over the wider's. */
+export function closeCallAdvice(strata: readonly Stratum[], ratio: Ratio, questions: number): string {
+  const more = moreShotsNeeded(strata, ratio.value, questions);
+  return more
+    ? `about ${more} more shots of each would tell`
+    : `they are likely within ${percentOff(ratio.interval()[0])}% of each other`;
+}
+
 function tooClose({ tighter, wider, strata, ratio }: Matchup, questions: number, duel: boolean): string {
   const between = duel ? '' : ` between ${tighter.name} and ${wider.name}`;
-  const more = moreShotsNeeded(strata, ratio.value, questions);
-  const advice = more
-    ? `about ${more} more shots of each would tell`
-    : `they are within ${percentOff(ratio.interval()[0])}% of each other`;
-  return `Too close to call${between}: ${advice}`;
+  return `Too close to call${between}: ${closeCallAdvice(strata, ratio, questions)}`;
 }
 
 /** The narrowest win of the side that has lost least and won most. */

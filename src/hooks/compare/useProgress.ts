@@ -22,7 +22,7 @@ export function useProgress(filter: HistoryFilter): ProgressReport | undefined {
   const scope = { filter, flyers: useFlyers() };
   return useStoreQuery(['progress', scope, units], async (db) => {
     const pooled = await readCells(db, scope, null);
-    const pairs = sidesOf(pooled, 'pair', units);
+    const pairs = sidesOf(pooled, 'pair', units).sort((a, b) => a.name.localeCompare(b.name));
     const trend = pairs.length === 1 ? trendVerdict(await readSessionSums(db, scope), scope.flyers) : null;
     return { catalog: pooled.catalog, pairs, trend, timeline: await readTimeline(db, scope) };
   });
