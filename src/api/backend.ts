@@ -59,9 +59,10 @@ export function backendAt(server: string, token?: string, signal?: AbortSignal):
         headers: { 'Content-Type': 'image/jpeg' },
         timeout: PHOTO_TIMEOUT_MS,
       }),
-    async getPhoto(id) {
+    async getPhoto(id, size) {
       try {
         const { data, headers } = await http.get<ArrayBuffer>(PATHS.photo(id), {
+          params: { size },
           responseType: 'arraybuffer',
           timeout: PHOTO_TIMEOUT_MS,
         });

@@ -89,6 +89,6 @@ export interface Backend {
   pull(cursor?: Cursor): Promise<PullReply>;
   putPhoto(photoId: string, jpeg: Uint8Array): Promise<void>;
   /** Null when the server has none. */
-  getPhoto(photoId: string): Promise<Uint8Array | null>;
+  getPhoto(photoId: string, size?: 'thumbnail'): Promise<Uint8Array | null>;
   deleteAccount(): Promise<void>;
 }

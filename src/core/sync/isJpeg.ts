@@ -1,6 +1,6 @@
 import { imageMeta } from 'image-meta';
 
-/** Reads the header only: a backend never decodes a photo. */
+/** Reads the header only. */
 export function isJpeg(bytes: Uint8Array): boolean {
   try {
     return imageMeta(bytes).type === 'jpg';

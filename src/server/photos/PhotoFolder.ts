@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
-import type { FileHandle } from 'node:fs/promises';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 /** One account's photos. Ids are checked as UUIDs before they get here. */
@@ -19,8 +18,8 @@ export class PhotoFolder {
     return existsSync(this.path(photoId));
   }
 
-  async open(photoId: string): Promise<FileHandle | null> {
-    return this.has(photoId) ? open(this.path(photoId)) : null;
+  async read(photoId: string): Promise<Buffer | null> {
+    return this.has(photoId) ? readFile(this.path(photoId)) : null;
   }
 
   /** Written aside and then moved, so that a photo is whole or absent. Writers hold the account's lock. */

@@ -1,4 +1,3 @@
-import type { FileHandle } from 'node:fs/promises';
 import { CallError } from '@/core/sync/CallError';
 import { isJpeg } from '@/core/sync/isJpeg';
 import { changeAccount } from '../accounts/accounts';
@@ -39,10 +38,10 @@ export async function putPhoto(owner: Owner, id: string, bytes: unknown): Promis
   });
 }
 
-export async function openPhoto(owner: Owner, id: string): Promise<FileHandle> {
-  const file = await owner.photos.open((await locate(owner, id)).photoId);
-  if (!file) throw new CallError(404, 'There is no such photo.');
-  return file;
+export async function getPhoto(owner: Owner, id: string): Promise<Buffer> {
+  const jpeg = await owner.photos.read((await locate(owner, id)).photoId);
+  if (!jpeg) throw new CallError(404, 'There is no such photo.');
+  return jpeg;
 }
 
 export async function removeUnusedPhotos(owner: Owner, photoIds: string[]): Promise<void> {

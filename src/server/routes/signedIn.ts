@@ -9,7 +9,8 @@ import { accountOfToken, changeAccount, revokeToken } from '../accounts/accounts
 import type { Db } from '../database/tables';
 import type { Owner } from '../owner';
 import { PhotoFolder } from '../photos/PhotoFolder';
-import { openPhoto, putPhoto } from '../photos/photos';
+import { getPhoto, putPhoto } from '../photos/photos';
+import { thumbnailOf } from '../photos/thumbnail';
 import { pull } from '../records/pull';
 import { push } from '../records/push';
 
@@ -37,10 +38,11 @@ const photoRoutes: FastifyPluginAsyncZod = async (server) => {
     await putPhoto(ownerOf(request), request.params.targetId, request.body);
     return reply.code(204).send();
   });
-  server.get('/photos/:targetId', { schema }, async (request, reply) => {
-    const file = await openPhoto(ownerOf(request), request.params.targetId);
-    const { size } = await file.stat();
-    return reply.type('image/jpeg').header('Content-Length', size).send(file.createReadStream());
+  const querystring = z.object({ size: z.literal('thumbnail').optional() });
+  server.get('/photos/:targetId', { schema: { ...schema, querystring } }, async (request, reply) => {
+    const jpeg = await getPhoto(ownerOf(request), request.params.targetId);
+    const sized = request.query.size ? await thumbnailOf(jpeg) : jpeg;
+    return reply.type('image/jpeg').send(sized);
   });
 };
 

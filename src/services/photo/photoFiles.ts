@@ -5,7 +5,7 @@ import { uprightJpeg } from './uprightJpeg';
 const THUMBNAIL_PIXELS = 256 * 256;
 
 export const photoFileName = (photoId: string): string => `photos/${photoId}.jpg`;
-const thumbnailName = (photoId: string): string => `thumbnails/${photoId}.jpg`;
+export const thumbnailName = (photoId: string): string => `thumbnails/${photoId}.jpg`;
 
 export const writePhoto = (photoId: string, jpeg: Uint8Array): Promise<void> =>
   writeAppFile(photoFileName(photoId), jpeg);
