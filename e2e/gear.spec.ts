@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns';
 import { blankTask } from '@/core/records/blanks';
 import { makeAmmunition, makeFirearm, makeTarget } from '@/core/records/testing/makeRecords';
-import { backToTabs, choose, fill, labelled, openGear, submit } from './support/gear';
+import { saveTargetThroughFlow } from './support/analyze';
+import { backToTabs, choose, labelled, openGear, submit } from './support/gear';
 import { launch, launchWith } from './support/seed';
 import { button, expect, openTab, shown, tap, test } from './support/test';
 
@@ -19,6 +20,21 @@ test('acceptance 1: a fresh install offers to add a firearm and ammunition', asy
   await expect(button(page, 'Add ammunition')).toBeVisible();
 });
 
+test('acceptance 2: one tap on Save takes 5 from the stock and adds 5 to the firearm', async ({ page }) => {
+  await launch(page);
+  await openTab(page, 'Gear');
+  await tap(page, 'Add firearm');
+  await submit(page, { Name: 'Test rifle' });
+  await choose(page, 'Ammunition');
+  await tap(page, 'Add ammunition');
+  await submit(page, { Name: 'Test load', 'Rounds on hand': '50' });
+  await saveTargetThroughFlow(page, { firearm: 'Test rifle', ammunition: 'Test load', shots: 5 });
+  await openGear(page, 'Ammunition', 'Test load');
+  await expect(labelled(page, 'Rounds left')).toHaveText('45');
+  await openGear(page, 'Firearms', 'Test rifle');
+  await expect(labelled(page, 'Total rounds')).toHaveText('5');
+});
+
 test('acceptance 8: See All lists the targets of that rifle or load only', async ({ page }) => {
   const [a, b, ammo] = [makeFirearm({ name: 'Rifle A' }), makeFirearm({ name: 'Rifle B' }), makeAmmunition()];
   const targets = [a, b, a, b, a].map(({ id }, index) =>
@@ -31,6 +47,22 @@ test('acceptance 8: See All lists the targets of that rifle or load only', async
   await openGear(page, 'Ammunition', 'Test load');
   await tap(page, 'See All targets');
   await expect(labelled(page, 'target')).toHaveText(Array(4).fill(/Test load/));
+});
+
+test('acceptance 11: 10 shots after 190 make a 200-round cleaning due', async ({ page }) => {
+  await launchWith(page, [makeFirearm({ totalRounds: 1000 })]);
+  await openGear(page, 'Firearms', 'Test rifle');
+  await tap(page, 'Add task');
+  await submit(page, { 'Every (rounds)': '200', 'Rounds since then': '190' });
+  await expect(labelled(page, 'Since cleaning')).toHaveText('190');
+  await expect(labelled(page, 'task')).not.toContainText('Due');
+  await backToTabs(page);
+  await saveTargetThroughFlow(page, { firearm: 'Test rifle', shots: 10 });
+  await expect(gearTab(page)).toHaveAccessibleName('Gear, 1 due');
+  await openGear(page, 'Firearms');
+  await expect(labelled(page, 'gear')).toContainText('Due: Clean');
+  await labelled(page, 'gear').click();
+  await expect(labelled(page, 'task')).toContainText(/Due.*200 of 200 rounds/);
 });
 
 test('a firearm keeps every field, and a corrected total goes into its history', async ({ page }) => {
@@ -64,8 +96,7 @@ test('a task needs an interval, falls due by rounds, and Mark done can be undone
   await tap(page, 'Add task');
   await tap(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText('Enter rounds, days or both');
-  await fill(page, { 'Every (rounds)': '50' });
-  await submit(page);
+  await submit(page, { 'Every (rounds)': '50' });
   await tap(page, 'Log rounds');
   await submit(page, { 'Rounds fired': '50' });
   await expect(labelled(page, 'task')).toContainText('Due');

@@ -2,9 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { format, setDate, subDays, subMonths } from 'date-fns';
 import { blankEntry } from '@/core/records/blanks';
 import { makeAmmunition, makeFirearm, makeSession, makeTarget } from '@/core/records/testing/makeRecords';
+import {
+  analyzeAndSave,
+  choose as pick,
+  counter,
+  pickPhoto,
+  saveTargetThroughFlow,
+  sheetPhoto,
+} from './support/analyze';
 import { backToTabs, choose, fill, labelled, openGear, submit } from './support/gear';
 import { launch, launchWith } from './support/seed';
-import { button, expect, field, shown, tap, test } from './support/test';
+import { button, expect, field, openTab, shown, tap, test } from './support/test';
 
 const daysAgo = (days: number): string => subDays(new Date(), days).toISOString();
 
@@ -199,4 +207,70 @@ test('inventory: deleting unused ammunition can be undone, with its history', as
   await expect(labelled(page, 'history')).toHaveText(
     [50, 52, 54, 56, 58, 60].map((left) => new RegExp(`${left}left`)),
   );
+});
+
+test('inventory: stock 3, shoot 5, delete the target, and the stock is 3', async ({ page }) => {
+  await launchWith(page, [makeAmmunition({ quantityOnHand: 3 })]);
+  await saveTargetThroughFlow(page, { ammunition: 'Test load', shots: 5 });
+  await openGear(page, 'Ammunition', 'Test load');
+  await expect(labelled(page, 'Rounds left')).toHaveText('0');
+  await labelled(page, 'history').first().click();
+  await expect(page.getByRole('alert').filter({ hasText: /2 rounds/ })).toBeVisible();
+  await tap(page, 'Delete');
+  await openGear(page, 'Ammunition', 'Test load');
+  await expect(labelled(page, 'Rounds left')).toHaveText('3');
+});
+
+test('inventory: a draft counts for nothing, and is not deducted twice when analysed after a count', async ({
+  page,
+}) => {
+  await launchWith(page, [makeAmmunition({ quantityOnHand: 50 })]);
+  await pickPhoto(page, sheetPhoto('one-inch'));
+  await expect(shown(page, /^Calibrated$/)).toBeVisible();
+  await pick(page, 'Ammunition', 'Test load');
+  await tap(page, 'Find holes');
+  await expect(counter(page)).toBeVisible();
+  await openGear(page, 'Ammunition', 'Test load');
+  await expect(labelled(page, 'Rounds left')).toHaveText('50');
+  await tap(page, 'Count');
+  await submit(page, { 'Rounds counted': '45' });
+  await labelled(page, 'target').click();
+  await analyzeAndSave(page);
+  await openGear(page, 'Ammunition', 'Test load');
+  await expect(labelled(page, 'history')).toHaveText([/Counted 45/, /Fired 5.*45left/, /Opening/]);
+  await expect(labelled(page, 'Rounds left')).toHaveText('45');
+});
+
+test("inventory: editing a target's shots and gear moves the counts, and Setup lists the calibre first", async ({
+  page,
+}) => {
+  const loads = [
+    ['Ball', '9mm'],
+    ['Match', '308 Win'],
+  ].map(([name, caliber]) => makeAmmunition({ name, caliber, quantityOnHand: 50 }));
+  await launchWith(page, [
+    ...loads,
+    makeFirearm({ name: 'Pistol' }),
+    makeFirearm({ name: 'Rifle', caliber: '.308' }),
+  ]);
+  await saveTargetThroughFlow(page, { firearm: 'Pistol', ammunition: 'Ball', shots: 5 });
+  await openTab(page, 'Analyze');
+  await labelled(page, 'target').click();
+  await tap(page, 'Edit setup');
+  await pick(page, 'Firearm', 'Rifle');
+  await tap(page, /^Ammunition.*: /);
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([
+    /Match.*50 rounds left/,
+    /Ball.*45 rounds left/,
+    /None/,
+  ]);
+  await choose(page, 'Match');
+  await fill(page, { 'Shots fired': '7' });
+  await tap(page, 'Done');
+  await tap(page, 'Save');
+  await expect(button(page, 'Next target')).toBeVisible();
+  await openGear(page, 'Ammunition');
+  await expect(labelled(page, 'gear')).toHaveText([/Ball.*50 rounds left/, /Match.*43 rounds left/]);
+  await choose(page, 'Firearms');
+  await expect(labelled(page, 'gear')).toHaveText([/Pistol.*0 rounds/, /Rifle.*7 rounds/]);
 });

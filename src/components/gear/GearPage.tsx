@@ -3,24 +3,19 @@ import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { Row } from '@/components/shared/Row';
 import { Screen } from '@/components/shared/Screen';
-import { linkTo } from '@/core/inventory/movements';
 import { useGearRemoval } from '@/hooks/gear/useGearRemoval';
 import type { Gear } from '@/types/gear.types';
-import { LinkedTargets } from './LinkedTargets';
-import { RecentHistory } from './RecentHistory';
 
 interface Props {
   gear: Gear;
   title: string;
   actions: ReactNode;
   footer: ReactNode;
-  /** Above and below the history and the targets. */
-  head: ReactNode;
-  specs: ReactNode;
+  children: ReactNode;
 }
 
 /** What the pages of a firearm and of an ammunition share. */
-export function GearPage({ gear, title, actions, footer, head, specs }: Props): ReactElement {
+export function GearPage({ gear, title, actions, footer, children }: Props): ReactElement {
   const { toggleArchived, remove } = useGearRemoval(gear);
   return (
     <Screen
@@ -31,10 +26,7 @@ export function GearPage({ gear, title, actions, footer, head, specs }: Props): 
       {!!gear.archivedAt && (
         <Banner tone="accent" message="Archived. It keeps its history, and is left out of the pickers." />
       )}
-      {head}
-      <RecentHistory gear={gear} />
-      <LinkedTargets link={linkTo(gear)} id={gear.id} name={title} shown={2} />
-      {specs}
+      {children}
       <Row>
         {!gear.archivedAt && (
           <Button grow look="secondary" icon="archive" label="Archive" onPress={toggleArchived} />

@@ -17,7 +17,7 @@ const LOOKS = {
   opening: { icon: 'flag', verb: 'Opening' },
   purchase: { icon: 'add-shopping-cart', verb: 'Bought' },
   batch: { icon: 'add', verb: 'Loaded' },
-  target: { icon: 'adjust', verb: 'Target of' },
+  target: { icon: 'adjust', verb: 'Fired' },
   fired: { icon: 'remove', verb: 'Fired' },
   count: { icon: 'checklist', verb: 'Counted' },
 } as const;
@@ -42,14 +42,13 @@ export function HistoryRow({ gear, line: { movement, balance, cost }, names }: P
     else navigation.navigate('EntryForm', { type: movement.type, entryId: movement.id });
   }
 
+  const rounds = movement?.rounds.toLocaleString('en-US') ?? (isAmmo ? 'stock' : 'count');
   const detail = joinParts(movement && formatDay(movement.at), formatMoney(cost), otherGear, entry?.note);
   return (
     <Card testID="history" onPress={movement || isAmmo ? open : undefined} style={styles.card}>
       <Icon name={icon} tone="accent" />
       <View style={styles.text}>
-        <Txt look="strong">
-          {verb} {movement ? movement.rounds.toLocaleString('en-US') : isAmmo ? 'stock' : 'count'}
-        </Txt>
+        <Txt look="strong">{joinParts(`${verb} ${rounds}`, type === 'target' && 'target')}</Txt>
         {!!detail && (
           <Txt look="secondary" tone="muted" numberOfLines={3}>
             {detail}

@@ -7,7 +7,7 @@ import { useGearNames } from '@/hooks/useGearNames';
 import type { Gear } from '@/types/gear.types';
 import { HistoryRow } from './HistoryRow';
 
-const SHOWN = 4;
+const SHOWN = 3;
 
 export function RecentHistory({ gear }: { gear: Gear }): ReactElement | null {
   const navigation = useNavigation();

@@ -3,7 +3,9 @@ import { AmmunitionActions } from '@/components/gear/AmmunitionActions';
 import { AmmunitionSpecs } from '@/components/gear/AmmunitionSpecs';
 import { AmmunitionStock } from '@/components/gear/AmmunitionStock';
 import { GearPage } from '@/components/gear/GearPage';
+import { LinkedTargets } from '@/components/gear/LinkedTargets';
 import { Missing } from '@/components/gear/Missing';
+import { RecentHistory } from '@/components/gear/RecentHistory';
 import { IconButton } from '@/components/shared/IconButton';
 import { ammunitionName } from '@/core/records/names';
 import { useRecord } from '@/hooks/useRecord';
@@ -31,9 +33,12 @@ export function AmmunitionScreen({ navigation, route }: ScreenProps<'Ammunition'
           />
         </>
       }
-      head={<AmmunitionStock ammo={ammo} />}
-      specs={<AmmunitionSpecs ammo={ammo} />}
       footer={<AmmunitionActions ammo={ammo} />}
-    />
+    >
+      <AmmunitionStock ammo={ammo} />
+      <RecentHistory gear={ammo} />
+      <LinkedTargets link="ammoId" id={ammoId} name={ammunitionName(ammo)} shown={1} />
+      <AmmunitionSpecs ammo={ammo} />
+    </GearPage>
   );
 }

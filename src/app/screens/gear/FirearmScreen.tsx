@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { FirearmSpecs } from '@/components/gear/FirearmSpecs';
 import { FirearmUpkeep } from '@/components/gear/FirearmUpkeep';
 import { GearPage } from '@/components/gear/GearPage';
+import { LinkedTargets } from '@/components/gear/LinkedTargets';
 import { Missing } from '@/components/gear/Missing';
+import { RecentHistory } from '@/components/gear/RecentHistory';
 import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { useRecord } from '@/hooks/useRecord';
@@ -23,14 +25,17 @@ export function FirearmScreen({ navigation, route }: ScreenProps<'Firearm'>): Re
           onPress={() => navigation.navigate('FirearmForm', { firearmId })}
         />
       }
-      head={<FirearmUpkeep firearm={firearm} />}
-      specs={<FirearmSpecs firearm={firearm} />}
       footer={
         <Button
           label="Log rounds"
           onPress={() => navigation.navigate('EntryForm', { type: 'fired', firearmId })}
         />
       }
-    />
+    >
+      <FirearmUpkeep firearm={firearm} />
+      <LinkedTargets link="firearmId" id={firearmId} name={firearm.name} shown={1} />
+      <FirearmSpecs firearm={firearm} />
+      <RecentHistory gear={firearm} />
+    </GearPage>
   );
 }

@@ -12,7 +12,7 @@ import { useRecords } from '@/hooks/useRecords';
 
 const LATEST_SESSIONS = 10;
 
-const moneyCell = (money: Money): string => formatMoney(money)?.replaceAll(' + ', '\n+ ') ?? NO_FIGURE;
+const moneyCell = (money: Money): string => formatMoney(money)?.replaceAll('+ ', '+\u00a0') ?? NO_FIGURE;
 
 const row = (name: string, tally: Tally | undefined): string[][] =>
   tally ? [[name, tally.rounds.toLocaleString('en-US'), moneyCell(tally.cost)]] : [];
