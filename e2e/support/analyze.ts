@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import sharp from 'sharp';
 import { SAMPLE_TARGET } from '@/constants/sampleTarget';
 import type { Point, Size } from '@/types/geometry.types';
 import { button, expect, field, openTab, shown, tap } from './test';
@@ -93,4 +94,23 @@ export async function saveTargetThroughFlow(
   await tap(page, /^(Find holes|Analyze now)$/);
   await analyzeAndSave(page);
   await tap(page, 'Back');
+}
+
+/** The text of a row of Results' figures, or of one of its two tiles. */
+export const figure = (page: Page, name: string): Locator =>
+  page.getByTestId(name).or(page.getByRole('row', { name })).filter({ visible: true }).first();
+
+export const targetCards = (page: Page): Locator => page.getByTestId('target').filter({ visible: true });
+
+export async function blankPhoto({ width, height }: Size): Promise<PickedFile> {
+  const buffer = await sharp({ create: { width, height, channels: 3, background: 'white' } }).png().toBuffer();
+  return { name: 'blank.png', mimeType: 'image/png', buffer };
+}
+
+/** From the tabs to the holes of the plain photo. */
+export async function findPlainHoles(page: Page): Promise<void> {
+  await pickPhoto(page, PLAIN_PHOTO);
+  await tap(page, /^(Set the scale|Analyze now)$/);
+  await calibrateByHand(page);
+  await expect(counter(page)).toBeVisible();
 }

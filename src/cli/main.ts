@@ -4,11 +4,13 @@ import { describeError } from '@/utils/errors';
 import { version } from '../../package.json';
 import { compareCommand } from './compare';
 import { serveCommand } from './serve';
+import { analyzeCommand } from './analyze/command';
 
 // Each command loads its heavy parts inside its action, so that the others start quickly.
 new Command('target-analysis')
   .description('Measure shooting groups from photos.')
   .version(version)
+  .addCommand(analyzeCommand)
   .addCommand(compareCommand)
   .addCommand(serveCommand)
   .parseAsync()

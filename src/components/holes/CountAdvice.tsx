@@ -38,7 +38,7 @@ function hintFor({ shots }: Worksheet): string {
   const doubtful = shots.filter(isDoubtful).length;
   if (shots.length === 0) return 'Tap each hole to mark it.';
   return doubtful
-    ? `Check the ${plural(doubtful, 'dashed hole')}. Tap one to remove it.`
+    ? `${plural(doubtful, 'dashed ring')} to check. Tap a hole to remove it.`
     : 'Tap to add or remove a hole. Hold one to move it, or for more.';
 }
 

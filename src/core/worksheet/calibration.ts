@@ -32,7 +32,7 @@ export function withCalibration(sheet: Worksheet, calibration: Calibration): Wor
 
 type Print = Pick<Calibration, 'photoToSheet' | 'region' | 'printScale'>;
 
-function printCalibration(
+export function printCalibration(
   { photoToSheet, region, printScale }: Print,
   format: SheetFormat | null,
 ): Calibration {

@@ -23,7 +23,7 @@ export const MARK_COLOURS: Record<MarkInk, string> = {
 };
 
 const RADII = { aim: 14, centre: 7, handle: 20 };
-const MAGNIFIER = { side: 132, margin: 8, power: 3 };
+const MAGNIFIER = { side: 132, margin: 8, power: 4 };
 
 type PlacedMark = Exclude<Mark, { kind: 'line' }>;
 
@@ -47,7 +47,7 @@ function paintMark(canvas: SkCanvas, mark: Mark, toScreen: Matrix, zoom: number)
   } else if (mark.kind === 'centre') {
     strokeCross(canvas, at, [0, radius], style, Math.PI / 4);
   } else {
-    if (mark.kind === 'handle') strokeCircle(canvas, at, radius, style);
+    strokeCircle(canvas, at, mark.kind === 'handle' ? radius : radius / 2, style);
     strokeCross(canvas, at, [3, radius], style);
   }
 }
@@ -87,7 +87,11 @@ export function paintMagnifier(
   { photo }: Materials,
   { at, screen }: { at: Point; screen: Size },
 ): void {
-  const { side, margin, power } = MAGNIFIER;
+  const { side, margin } = MAGNIFIER;
+  // A large hole is enlarged less, so that its whole ring stays in view.
+  const hole = scene.marks.find((mark) => mark.kind === 'hole');
+  const ring = hole ? radiusOnScreen(hole, scaleAt(toScreen, at)) : 0;
+  const power = Math.min(MAGNIFIER.power, side / 3.5 / ring);
   const finger = project(toScreen, at);
   const covered = finger.x < side * 1.5 && finger.y < side * 1.5;
   const rect = { x: margin, y: covered ? screen.height - side - margin : margin, width: side, height: side };

@@ -2,9 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 import type { SkImage } from '@shopify/react-native-skia';
 import { imageFromRaster } from '@/core/vision/skiaPhoto';
 import type { Size } from '@/types/geometry.types';
-import { drawUpright } from './drawUpright.web';
+import { decodeRaster } from './decodeRaster.web';
 
-export async function decodePhoto(uri: string, size: Size): Promise<SkImage> {
-  const { data } = (await drawUpright(uri, () => size)).getImageData(0, 0, size.width, size.height);
-  return imageFromRaster(Skia, { ...size, rgba: new Uint8Array(data.buffer) });
-}
+export const decodePhoto = async (uri: string, size: Size): Promise<SkImage> =>
+  imageFromRaster(Skia, await decodeRaster(uri, size));
