@@ -6,3 +6,5 @@ declare module '*.jpg' {
   const asset: number;
   export default asset;
 }
+
+declare module 'sql.js/dist/sql-wasm-inline.js';

@@ -7,7 +7,7 @@ export async function memoryConnection(bytes?: Uint8Array) {
   engine ??= initSqlJs();
   const sqlite = new (await engine).Database(bytes);
   return {
-    async all(query, parameters) {
+    async all(query: string, parameters: unknown[]) {
       const statement = sqlite.prepare(query, parameters);
       try {
         const rows = [];
