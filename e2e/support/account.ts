@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { PASSWORD } from '@/services/sync/testing/testDevice';
+import { PASSWORD } from '@/services/sync/testing/samples';
 import { button, field, openTab, shown, tap } from './test';
 
 export async function openAccount(page: Page): Promise<void> {

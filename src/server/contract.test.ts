@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { backendAt } from '@/api/backend';
 import { makeAmmunition, makeFirearm, makeSession, makeTarget } from '@/core/records/testing/makeRecords';
 import { MemoryBackend } from '@/services/sync/testing/memoryBackend';
-import { jpegOf, newEmail } from '@/services/sync/testing/testDevice';
+import { jpegOf, newEmail } from '@/services/sync/testing/samples';
 import type { Backend } from '@/types/api.types';
-import { newAccount, newHost, pullAll, TEST_DATABASE_URL } from './testing/hosts';
+import { newAccount, pullAll } from './testing/accounts';
+import { newHost, TEST_DATABASE_URL } from './testing/hosts';
 import type { Host } from './testing/hosts';
 
 const day = (n: number) => `2030-01-0${n}T00:00:00.000Z`;

@@ -3,9 +3,11 @@ import { cpSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { backendAt } from '@/api/backend';
 import { makeFirearm, makeTarget } from '@/core/records/testing/makeRecords';
-import { jpegOf, newEmail, testDevice } from '@/services/sync/testing/testDevice';
+import { jpegOf, newEmail } from '@/services/sync/testing/samples';
+import { testDevice } from '@/services/sync/testing/testDevice';
 import type { Backend } from '@/types/api.types';
-import { newAccountAt, newHost, pullAll, TEST_DATABASE_URL } from './testing/hosts';
+import { newAccountAt, pullAll } from './testing/accounts';
+import { newHost, TEST_DATABASE_URL } from './testing/hosts';
 import type { Host } from './testing/hosts';
 import type { SpawnedServer } from './testing/spawnServer';
 

@@ -3,9 +3,6 @@ import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client } from 'pg';
-import { backendAt } from '@/api/backend';
-import { newEmail, PASSWORD } from '@/services/sync/testing/testDevice';
-import type { Backend, Cursor, WireRecord } from '@/types/api.types';
 import { spawnServer } from './spawnServer';
 import type { SpawnedServer } from './spawnServer';
 
@@ -22,7 +19,7 @@ async function onPostgres(url: string, statement: string) {
 }
 
 /** Outside Jest's sandbox, which cannot load PGlite. */
-export async function openPglite(dataDir: string) {
+async function openPglite(dataDir: string) {
   const { PGlite } = process.getBuiltinModule('module').createRequire(__filename)('@electric-sql/pglite');
   return PGlite.create(join(dataDir, 'database'));
 }
@@ -68,21 +65,3 @@ export async function newHost(kind: 'PGlite' | 'PostgreSQL') {
 }
 
 export type Host = Awaited<ReturnType<typeof newHost>>;
-
-export async function newAccount(connect: (token?: string) => Backend) {
-  const credentials = { email: newEmail(), password: PASSWORD };
-  const grant = await connect().signUp(credentials);
-  return { ...credentials, ...grant, backend: connect(grant.token) };
-}
-
-export const newAccountAt = (url: string) => newAccount((token) => backendAt(url, token));
-
-export async function pullAll(backend: Backend, cursor: Cursor = {}) {
-  const records: WireRecord[] = [];
-  for (let { since } = cursor; ;) {
-    const page = await backend.pull({ since });
-    records.push(...page.records);
-    since = page.since;
-    if (!page.more) return { records, since };
-  }
-}

@@ -6,7 +6,8 @@ import { readBacklog } from './backlog';
 import { prepareLaunch } from './exchange';
 import { copyRecords, wipeDevice } from './ownership';
 import { purgeDeleted } from './purge';
-import { jpegOf, signedInDevices, testDevice } from './testing/testDevice';
+import { jpegOf } from './testing/samples';
+import { signedInDevices, testDevice } from './testing/testDevice';
 
 test('two devices that each fire 5 of 50 rounds offline both end at 40', async () => {
   const { backend, devices } = await signedInDevices(2);

@@ -6,7 +6,8 @@ import { linksOf } from '@/core/sync/links';
 import type { Backend } from '@/types/api.types';
 import type { AnyRecord } from '@/types/record.types';
 import { prepareLaunch } from './exchange';
-import { jpegOf, signedInDevices } from './testing/testDevice';
+import { jpegOf } from './testing/samples';
+import { signedInDevices } from './testing/testDevice';
 import type { TestDevice } from './testing/testDevice';
 
 const DAY_MS = 86_400_000;

@@ -1,7 +1,8 @@
 import { makeFirearm, makeTarget } from '@/core/records/testing/makeRecords';
 import { startSyncer } from './syncer';
 import type { Syncer } from './syncer';
-import { jpegOf, signedInDevices } from './testing/testDevice';
+import { jpegOf } from './testing/samples';
+import { signedInDevices } from './testing/testDevice';
 
 const running: Syncer[] = [];
 const pass = (seconds: number) => jest.advanceTimersByTimeAsync(seconds * 1000);

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { openDatabase } from '@/services/storage/database';
 import { deleteRecords, saveRecords } from '@/services/storage/records';
 import { fromRow } from '@/services/storage/rows';
@@ -9,15 +8,7 @@ import { exchange } from '../exchange';
 import { claimStore } from '../ownership';
 import { uploadNextPhoto } from '../uploadPhotos';
 import { MemoryBackend } from './memoryBackend';
-
-export const PASSWORD = 'correct horse';
-export const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
-
-/** The header of a JPEG, which is all that a backend reads, then a byte that tells one from another. */
-export const jpegOf = (mark: number) =>
-  // prettier-ignore
-  Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 16, 0x4a, 0x46, 0x49, 0x46, 0, 1, 1, 0, 0, 1, 0, 1, 0, 0,
-    0xff, 0xc0, 0, 11, 8, 0, 8, 0, 8, 1, 1, 0x11, 0, mark, 0xff, 0xd9);
+import { newEmail, PASSWORD } from './samples';
 
 /** A real SQLite store with photos in memory. Without a user it has no owner. */
 export async function testDevice(userId?: string) {
