@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { shapedGroup } from '@/core/stats/testing/shapedGroup';
 import { readResults } from './compareInput';
 import { comparisonJson, comparisonText, warningsAbout } from './compareOutput';
 
@@ -12,10 +13,8 @@ function read(name, text) {
   return readResults(join(dir, name));
 }
 
-// prettier-ignore
-const PATTERN = [[0, 0], [1, 0.2], [-0.6, 0.5], [0.2, -0.9], [-0.6, 0.2]];
 const results = (size, distanceYd = 100) =>
-  `${JSON.stringify({ distanceYd, groups: [{ shots: PATTERN.map(([x, y]) => ({ inches: [x * size, y * size] })) }] })}\n`.repeat(
+  `${JSON.stringify({ distanceYd, groups: [{ shots: shapedGroup(size).map((inches) => ({ inches })) }] })}\n`.repeat(
     10,
   );
 

@@ -42,7 +42,15 @@ export function SessionForm({ session, isNew }: { session: Session; isNew: boole
           unit={scales.windMph.unit}
           inputMode="decimal"
         />
-        <FormText control={control} name="windDirDeg" grow label="Wind from" unit="°" inputMode="numeric" />
+        <FormText
+          control={control}
+          name="windDirDeg"
+          grow
+          label="Wind from"
+          hint="0 is downrange, 90 your right"
+          unit="°"
+          inputMode="numeric"
+        />
       </FieldRow>
       <FieldRow>
         <FormText

@@ -34,7 +34,7 @@ export function FilterBar({ filter, onChange, without = [] }: Props): ReactEleme
   const onClose = (): void => setOpen(null);
   const change = (changes: HistoryFilter): void => onChange({ ...filter, ...changes });
   return (
-    <View style={styles.bar}>
+    <View testID="filters" style={styles.bar}>
       <ScrollView key={used.join()} horizontal contentContainerStyle={styles.chips}>
         {used.length > 0 && <FilterChip title="Clear" icon="close" onPress={() => onChange({})} />}
         {[...new Set([...used, ...offered])].map((name) => (

@@ -3,6 +3,7 @@ import type { CardProps } from '@/components/shared/Card';
 import { ListCard } from '@/components/shared/ListCard';
 import { Pill } from '@/components/shared/Pill';
 import { formatDistance, readings } from '@/core/measure/formatting';
+import { unplacedShots } from '@/core/measure/group';
 import { photoIdOf, shotAt } from '@/core/records/fields';
 import { formatDay, joinParts, plural } from '@/core/records/names';
 import { statusOf } from '@/core/records/targetStatus';
@@ -26,9 +27,15 @@ function headline({ status, metrics, distanceYd }: Target, units: Units): string
   return joinParts(...readings(metrics.groupIn, distanceYd, { ...units, mils: false }));
 }
 
+/** Also marks the groups that verdicts leave out, so that they can be found and finished. */
+function badgeOf(target: Target): string | null {
+  const unplaced = unplacedShots(target);
+  return statusOf(target) ?? (unplaced > 0 ? `${plural(unplaced, 'shot')} not placed` : null);
+}
+
 export function TargetCard({ target, gear, day = shotAt(target), ...card }: Props): ReactElement {
   const units = useUnits();
-  const status = statusOf(target);
+  const status = badgeOf(target);
   const { shotsFired, distanceYd, distanceUnit } = target;
   const shooting =
     target.status === 'analyzed' &&

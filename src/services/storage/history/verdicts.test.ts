@@ -5,6 +5,7 @@ import { trendVerdict } from '@/core/history/trendVerdict';
 import { verdictOn } from '@/core/history/verdict';
 import { makeHistory } from '@/core/records/testing/makeHistory';
 import { makeAmmunition, makeFirearm, makeSession, makeTarget } from '@/core/records/testing/makeRecords';
+import { shapedGroup } from '@/core/stats/testing/shapedGroup';
 import { deleteRecords, restoreRecords, saveRecords } from '../records';
 import { readCells, readSessionSums, readTimeline } from './sums';
 import { storeWith } from './testing/storeWith';
@@ -17,14 +18,10 @@ const [a, b, c, d] = ['A', 'B', 'C', 'D'].map((name, index) =>
 );
 const GEAR = [rifle, pistol, a, b, c, d];
 
-// prettier-ignore
-const PATTERN = [[0, 0], [1, 0.2], [-0.6, 0.5], [0.2, -0.9], [-0.6, 0.2]];
-const shaped = (size, up = 0) => PATTERN.map(([x, y]) => [x * size, y * size + up]);
-
 /** Groups of one shape, so that a ratio of sizes is exact. */
 const groups = (count, ammo, size, fields = {}) =>
   Array.from({ length: count }, () =>
-    makeTarget({ firearmId: rifle.id, ammoId: ammo?.id ?? null, ...fields }, shaped(size)),
+    makeTarget({ firearmId: rifle.id, ammoId: ammo?.id ?? null, ...fields }, shapedGroup(size)),
   );
 
 async function compareIn(db, dimension = 'ammoId', flyers = true) {
@@ -144,7 +141,7 @@ test('a side shows its sizes, impact, shift and cost, and a single shot adds no 
       a,
     ),
     pair([[-1, 0]], a),
-    pair(shaped(3, 1.047), b),
+    pair(shapedGroup(3, 1.047), b),
   ]);
   expect(Object.fromEntries(sideFacts(sides[0], catalog, UNITS))).toMatchObject({
     'Average group': '1.73 MOA',
