@@ -18,7 +18,8 @@ export function Txt({ look = 'body', tone = 'main', centred, style, ...text }: P
     <Text
       maxFontSizeMultiplier={2}
       {...text}
-      style={[textStyles[look], { color }, centred && { textAlign: 'center' }, style]}
+      // On the web a long word would otherwise widen its row, and never break.
+      style={[textStyles[look], { color, minWidth: 0 }, centred && { textAlign: 'center' }, style]}
     />
   );
 }
