@@ -69,11 +69,18 @@ test('offline, a draft calibrated by hand keeps the holes the user placed, and o
 
 test('closing the app at any step loses nothing', async ({ page }) => {
   async function reopen(): Promise<void> {
-    // A person takes longer than this to close an app.
-    await page.waitForTimeout(500);
+    // Closing takes a person a moment, in which the writes under way end.
+    await page.waitForFunction(() => performance.now() - Reflect.get(window, 'lastDatabaseCall') > 1500);
     await launch(page);
     await targetCards(page).click();
   }
+  await page.addInitScript(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      Reflect.set(window, 'lastDatabaseCall', performance.now());
+      postMessage.call(this, message);
+    };
+  });
   await launch(page);
   await pickPhoto(page, PLAIN_PHOTO);
   await field(page, 'Distance').fill('300');

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Point } from '@/types/geometry.types';
 
-const HOLD_MS = 700;
+const HOLD_MS = 450;
 const STEPS = 6;
 
 export async function centreOf(locator: Locator): Promise<Point> {
@@ -24,7 +24,8 @@ export async function fingersOn(page: Page) {
     });
   async function slide(from: Point[], to: Point[], holdMs: number, beforeLifting?: () => Promise<unknown>) {
     await send('touchStart', from);
-    if (holdMs) await page.waitForTimeout(holdMs);
+    // The page's own clock, so that its long-press timer has fired however busy it is.
+    if (holdMs) await page.evaluate((ms) => new Promise((done) => setTimeout(done, ms)), holdMs);
     // The moves are sent together, so that a busy machine does not take a drag for a long press.
     await Promise.all(
       Array.from({ length: to.length ? STEPS : 0 }, (_, step) =>
@@ -44,9 +45,13 @@ export async function fingersOn(page: Page) {
       slide([from], [to], 0, beforeLifting),
     holdAndDrag: (from: Point, to: Point, beforeLifting?: () => Promise<unknown>) =>
       slide([from], [to], HOLD_MS, beforeLifting),
-    pinch: (at: Point, fromGap: number, toGap: number) => {
+    async pinch(at: Point, fromGap: number, toGap: number) {
       const apart = (gap: number) => [-0.5, 0.5].map((side) => ({ x: at.x + side * gap, y: at.y }));
-      return slide(apart(fromGap), apart(toGap), 0);
+      await send('touchStart', apart(fromGap));
+      for (let step = 1; step <= 2 * STEPS; step++) {
+        await send('touchMove', apart(fromGap + ((toGap - fromGap) * step) / (2 * STEPS)));
+      }
+      await send('touchEnd');
     },
   };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '@/components/shared/IconButton';
 import { fitting, panned, toScreen, zoomed } from '@/core/drawing/viewpoint';
@@ -30,6 +31,9 @@ interface Props {
 }
 
 const BUTTON_ZOOM = 3;
+
+// A browser follows a touch with a click, which would land in the menu that a long press has just opened.
+const preventClick = (event: GestureResponderEvent): void => event.preventDefault();
 
 function Viewer({
   scene,
@@ -61,7 +65,7 @@ function Viewer({
     <>
       <ScenePicture scene={scene} materials={materials} view={view} size={size} magnified={magnified} />
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} testID="photo" style={StyleSheet.absoluteFill} />
+        <View collapsable={false} testID="photo" onTouchEnd={preventClick} style={StyleSheet.absoluteFill} />
       </GestureDetector>
       <View style={styles.buttons}>
         {buttons}

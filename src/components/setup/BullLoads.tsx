@@ -18,7 +18,6 @@ export function BullLoads({ sheet }: { sheet: Worksheet }): ReactElement {
   return (
     <Section title="Each bull">
       {bullsOf(sheet).map(({ index, ammoId, shotsFired, shots }) => {
-        const name = `Bull ${index + 1}`;
         const found = sheet.progress.searched && (shots.length ? plural(shots.length, 'hole') : 'not shot');
         const change = (load: Partial<BullLoad>): void =>
           changeSheet(sheet.photoId, (now) => changeLoads(now, (bull) => (bull.index === index ? load : {})));
@@ -26,7 +25,7 @@ export function BullLoads({ sheet }: { sheet: Worksheet }): ReactElement {
           <Row key={index} style={styles.bull}>
             <PickerField
               grow
-              label={joinParts(name, found)}
+              label={joinParts(`Bull ${index + 1}`, found)}
               placeholder={NONE.label}
               options={ammoOptionsWith(ammoId)}
               value={ammoId}
@@ -35,7 +34,7 @@ export function BullLoads({ sheet }: { sheet: Worksheet }): ReactElement {
             <Row style={styles.stepper}>
               <IconButton
                 icon="remove"
-                label={`${name}: one shot fewer`}
+                label={`One shot fewer at bull ${index + 1}`}
                 disabled={shotsFired <= SHOTS_FIRED.min}
                 onPress={() => change({ shotsFired: shotsFired - 1 })}
               />
@@ -44,7 +43,7 @@ export function BullLoads({ sheet }: { sheet: Worksheet }): ReactElement {
               </Txt>
               <IconButton
                 icon="add"
-                label={`${name}: one shot more`}
+                label={`One shot more at bull ${index + 1}`}
                 disabled={shotsFired >= SHOTS_FIRED.max}
                 onPress={() => change({ shotsFired: shotsFired + 1 })}
               />

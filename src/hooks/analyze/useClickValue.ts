@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useRecord } from '@/hooks/useRecord';
 import { saveRecords } from '@/services/storage/records';
+import { findRecord } from '@/services/storage/rows';
 import { transact } from '@/services/storage/store';
 import type { Click } from '@/types/gear.types';
 
@@ -9,8 +10,12 @@ import type { Click } from '@/types/gear.types';
 export function useClickValue(firearmId: string | null): [Click | null, (click: Click) => void] {
   const firearm = useRecord('firearm', firearmId);
   const [answer, setAnswer] = useState<Click | null>(null);
-  const remember = useAction('Could not save the click value', async (click: Click) =>
-    firearm ? transact((trx) => saveRecords(trx, [{ ...firearm, click }])) : setAnswer(click),
+  const remember = useAction('Could not save the click value', (click: Click) =>
+    transact(async (trx) => {
+      const stored = await findRecord(trx, 'firearm', firearmId);
+      if (stored) await saveRecords(trx, [{ ...stored, click }]);
+      else setAnswer(click);
+    }),
   );
   return [firearm ? firearm.click : answer, remember.run];
 }
