@@ -6,6 +6,8 @@ module.exports = {
     {
       // Plain Node, where `x.node.ts` stands in for `x.ts`.
       displayName: 'node',
+      // Looking a global up through Jest's sandbox makes pixel loops twenty times slower.
+      sandboxInjectedGlobals: ['Math'],
       roots: ['<rootDir>/src', '<rootDir>/training', '<rootDir>/bench'],
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['\\.phone\\.test\\.ts$'],

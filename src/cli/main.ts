@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { describeError } from '@/utils/errors';
 import { version } from '../../package.json';
 import { compareCommand } from './compare';
+import { printCommand } from './print';
 import { serveCommand } from './serve';
 import { analyzeCommand } from './analyze/command';
 
@@ -12,6 +13,7 @@ new Command('target-analysis')
   .version(version)
   .addCommand(analyzeCommand)
   .addCommand(compareCommand)
+  .addCommand(printCommand)
   .addCommand(serveCommand)
   .parseAsync()
   .catch((error: unknown) => {

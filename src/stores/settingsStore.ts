@@ -7,6 +7,7 @@ import type { Settings } from '@/types/settings.types';
 const firstSettings = (): Settings => ({
   units: { mils: false, metric: false },
   reminders: false,
+  paper: null,
   printScale: 1,
   printScaleConfirmedIn: null,
   lastSetup: {

@@ -1,3 +1,4 @@
+import type { Paper } from './sheet.types';
 import type { BullLoad, DistanceUnit } from './target.types';
 
 export interface Units {
@@ -22,6 +23,8 @@ export interface LastSetup {
 export interface Settings {
   units: Units;
   reminders: boolean;
+  /** The paper last chosen for printing. */
+  paper: Paper | null;
   /** The last known size of a print: 0.94 is 94%. */
   printScale: number;
   /** The range session in which the user last confirmed that size. */

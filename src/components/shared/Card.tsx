@@ -11,6 +11,8 @@ export interface CardProps {
   onLongPress?: () => void;
   /** When given, the card is a checkbox. */
   checked?: boolean;
+  /** For one choice of several. */
+  role?: 'radio';
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -25,8 +27,8 @@ export function Card({ onPress, onLongPress, checked, style, ...content }: CardP
   if (!onPress) return <View {...content} style={box} />;
   return (
     <Touchable
-      {...content}
       role={checked === undefined ? 'button' : 'checkbox'}
+      {...content}
       aria-checked={checked}
       onPress={() => onPress()}
       onLongPress={onLongPress}

@@ -63,7 +63,7 @@ export function assignToBulls(holes: readonly Point[], aims: readonly Point[]): 
   return holes.map((hole, index) => {
     const bull = best.bulls[index]!;
     const distances = aims.map((aim) => distance(subtract(hole, best.offset), aim));
-    const between = distances.some((far, other) => other !== bull && far < distances[bull]! * DOUBT_RATIO);
+    const between = distances.some((far, other) => other !== bull && far <= distances[bull]! * DOUBT_RATIO);
     return { bull, ambiguous: between || rivals.some(({ bulls }) => bulls[index] !== bull) };
   });
 }

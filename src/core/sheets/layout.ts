@@ -1,5 +1,6 @@
 import { cornersOf } from '@/core/geometry/points';
 import { chain, project, scaling, translation } from '@/core/geometry/transform';
+import { MM_PER_INCH } from '@/core/measure/units';
 import type { Matrix, Point, Size } from '@/types/geometry.types';
 import type { Paper, SheetFormat } from '@/types/sheet.types';
 
@@ -16,8 +17,6 @@ export const FORMAT_NAMES: Record<SheetFormat, string> = {
 };
 
 export const PAPER_NAMES: Record<Paper, string> = { letter: 'Letter', a4: 'A4' };
-
-export const MM_PER_INCH = 25.4;
 
 export const PAPER_SIZES: Record<Paper, Size> = {
   letter: { width: 8.5, height: 11 },

@@ -13,7 +13,7 @@ function colourOf(ink: Ink): RGB {
 }
 
 /** A one-page vector PDF that asks to be printed at actual size. */
-export async function sheetPdf(format: SheetFormat, paper: Paper): Promise<PDFDocument> {
+export async function sheetPdf(format: SheetFormat, paper: Paper): Promise<Uint8Array> {
   const { width, height, shapes } = describeSheet(format, paper);
   const pdf = await PDFDocument.create({ updateMetadata: false });
   pdf.setTitle(`${FORMAT_NAMES[format]} target (${PAPER_NAMES[paper]})`);
@@ -46,5 +46,5 @@ export async function sheetPdf(format: SheetFormat, paper: Paper): Promise<PDFDo
       page.drawText(shape.text, { x: x - before, y, font, size, color });
     }
   }
-  return pdf;
+  return pdf.save();
 }

@@ -1,3 +1,4 @@
+import { inchesToMoa, moaToMils } from '@/core/measure/units';
 import type { SheetFormat, SheetShape } from '@/types/sheet.types';
 import { BULLS } from '../layout';
 import { crosshair, diamondBand, grid, ticks } from './parts';
@@ -37,7 +38,7 @@ function fiveSpot(): SheetShape[] {
   ];
 }
 
-const INCHES_PER_CLICK_AT_100_YD = { '1/4 MOA clicks': 1.047 / 4, '0.1 mil clicks': 0.36 };
+const CLICKS_PER_MOA = { '1/4 MOA clicks': 4, '0.1 mil clicks': 10 * moaToMils(1) };
 
 function clickTable(): SheetShape[] {
   const misses = steps(0.5, 3, 0.5);
@@ -53,10 +54,10 @@ function clickTable(): SheetShape[] {
       true,
     ),
     across(3.3, -2.9, 2.9, STROKES.hair, INKS.rule),
-    ...Object.entries(INCHES_PER_CLICK_AT_100_YD).flatMap(([caption, perClick], index) =>
+    ...Object.entries(CLICKS_PER_MOA).flatMap(([caption, perMoa], index) =>
       row(
         caption,
-        misses.map((inches) => `${Math.round(inches / perClick)}`),
+        misses.map((inches) => `${Math.round(inchesToMoa(inches, 100) * perMoa)}`),
         3.45 + index * 0.17,
         false,
       ),

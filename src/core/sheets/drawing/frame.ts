@@ -1,4 +1,5 @@
 import { cornersOf } from '@/core/geometry/points';
+import { MM_PER_INCH } from '@/core/measure/units';
 import type { Paper, SheetFormat, SheetShape } from '@/types/sheet.types';
 import { barCentre, bitsOf, CODE_BAR, CODEWORDS, STRIPS } from '../formatCode';
 import {
@@ -6,7 +7,6 @@ import {
   CHECK_RULER_Y,
   FORMAT_NAMES,
   LAYOUT_VERSION,
-  MM_PER_INCH,
   PAPER_NAMES,
   SQUARE_CENTRES,
   squareAt,

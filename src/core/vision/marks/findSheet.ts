@@ -14,12 +14,14 @@ interface Search {
   /** The range of a square's side in that overview. */
   smallest: number;
   largest: number;
+  /** How many placements with no sign of a code are tried. Most photos of other targets have only those. */
+  uncodedTries: number;
 }
 
 /** The second look costs more, and is only for a sheet that is small in the photo. */
 const SEARCHES: Search[] = [
-  { longSide: 500, smallest: 6, largest: 45 },
-  { longSide: 1000, smallest: 5, largest: 12 },
+  { longSide: 500, smallest: 6, largest: 45, uncodedTries: 4 },
+  { longSide: 1000, smallest: 5, largest: 12, uncodedTries: 0 },
 ];
 /** Bounds the time spent on a cluttered photo that holds no sheet. */
 const MOST_FAILED_FITS = 6;
@@ -33,19 +35,25 @@ interface Sighting {
   offCentre: number;
 }
 
-async function sheetsIn(photo: Photo, { longSide, smallest, largest }: Search): Promise<Sighting[]> {
+async function sheetsIn(
+  photo: Photo,
+  { longSide, smallest, largest, uncodedTries }: Search,
+): Promise<Sighting[]> {
   const overview = await overviewOf(photo, longSide);
   const middle = { x: photo.width / 2, y: photo.height / 2 };
   const sheets: Sighting[] = [];
   let failures = 0;
+  let uncoded = 0;
   for (const placement of placementsOf(overview, findDarkSpots(overview.raster, smallest, largest))) {
     if (failures === MOST_FAILED_FITS || placement.merit < RIVAL_MERIT * (sheets[0]?.placement.merit ?? 0))
       break;
     const taken = sheets.flatMap((sheet) => sheet.placement.spots);
     if (placement.spots.some((spot) => taken.includes(spot))) continue;
+    if (!placement.coded && ++uncoded > uncodedTries) continue;
 
     const squares = await fitSquares(photo, placement);
-    const reading = squares && (await readSheet(photo, squares));
+    const plausible = squares && (placement.coded || squares.standing === 'certain');
+    const reading = plausible && (await readSheet(photo, squares));
     if (!squares || !reading) failures++;
     else
       sheets.push({

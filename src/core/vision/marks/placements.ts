@@ -15,6 +15,8 @@ export interface Placement {
   spots: Spot[];
   /** The centres of those squares. */
   squares: Point[];
+  /** There is ink where the code would be. */
+  coded: boolean;
   merit: number;
 }
 
@@ -34,6 +36,8 @@ const FOURTH_REACH = 0.4;
 const DEPTH_PER_SIZE = 0.45;
 /** The share of samples in and round a square that must have the right tone. */
 const LEAST_MATCH = 0.68;
+/** Most of one strip. */
+const LEAST_INKED = 0.35;
 /** Small, so that three squares come before the same three with a hole for a fourth. */
 const FOURTH_BONUS = 1.15;
 const MOST_SHAPES = 60;
@@ -151,7 +155,14 @@ function place(overview: Picture, { spots, merit }: Shape, firstSquare: number):
     if (share < LEAST_MATCH) return null;
     match *= share;
   }
-  return { sheetToPhoto, spots, squares, merit: merit * match * (1 + 2 * stripMatch(sample)) };
+  const inked = stripMatch(sample);
+  return {
+    sheetToPhoto,
+    spots,
+    squares,
+    coded: inked >= LEAST_INKED,
+    merit: merit * match * (1 + 2 * inked),
+  };
 }
 
 /** Ways in which a sheet could lie on the spots, best first. */

@@ -28,7 +28,7 @@ const AIM_WEIGHT = 6;
 /** The aims of whichever format shows most of its own. */
 function anyAims(picture: Picture, sheetToPhoto: Matrix): Edge[] {
   return sheetFormatSchema.options
-    .map((format) => traceAims(picture, sheetToPhoto, format).flat())
+    .map((format) => traceAims(picture, sheetToPhoto, format))
     .reduce((most, edges) => (edges.length > most.length ? edges : most));
 }
 
@@ -50,7 +50,7 @@ export async function readSheet(photo: Photo, squares: SquareFit): Promise<Sheet
   const word = code.kind === 'read' ? code.word : null;
 
   // Squares and aims look the same every way up, so the flip can wait until they are fitted.
-  const aims = word ? traceAims(picture, sheetToPhoto, word.format).flat() : anyAims(picture, sheetToPhoto);
+  const aims = word ? traceAims(picture, sheetToPhoto, word.format) : anyAims(picture, sheetToPhoto);
   if (!isOurs(squares, code, aims.length > 0)) return null;
   const cause = photoFault(squares);
   if (cause) return { status: 'poor-photo', cause };

@@ -51,9 +51,12 @@ function traceAim(picture: Picture, sheetToPhoto: Matrix, outline: Point[], prob
   return rightSize && whole && edges.length >= LEAST_SHARE_FOUND * 4 * probesPerSide ? edges : [];
 }
 
-/** The outer edges of each of a format's aims. An aim that is shot away, covered or not there gives none. */
-export function traceAims(picture: Picture, sheetToPhoto: Matrix, format: SheetFormat): Edge[][] {
+/** The outer edges of a format's aims, less any that are shot away. None unless most of the aims are there. */
+export function traceAims(picture: Picture, sheetToPhoto: Matrix, format: SheetFormat): Edge[] {
   const { centres, outerRadius } = BULLS[format];
   const probes = Math.max(LEAST_PROBES_PER_SIDE, Math.round(PROBES_PER_SHEET_SIDE / centres.length));
-  return centres.map((centre) => traceAim(picture, sheetToPhoto, diamondAt(centre, outerRadius), probes));
+  const aims = centres.map((centre) =>
+    traceAim(picture, sheetToPhoto, diamondAt(centre, outerRadius), probes),
+  );
+  return aims.filter((edges) => edges.length > 0).length > centres.length / 2 ? aims.flat() : [];
 }
