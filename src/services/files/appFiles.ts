@@ -28,3 +28,9 @@ export async function removeAppFile(name: string): Promise<void> {
 
 /** Reads what the camera or the picker handed over. */
 export const readUri = (uri: string): Promise<Uint8Array> => new File(uri).bytes();
+
+/** The camera and the picker leave a copy in the cache, with its location still in it. */
+export function releaseUri(uri: string): void {
+  const file = new File(uri);
+  if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+}

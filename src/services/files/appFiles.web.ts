@@ -31,3 +31,5 @@ export async function removeAppFile(name: string): Promise<void> {
 
 export const readUri = async (uri: string): Promise<Uint8Array> =>
   new Uint8Array(await (await fetch(uri)).arrayBuffer());
+
+export const releaseUri = (uri: string): void => URL.revokeObjectURL(uri);

@@ -3,6 +3,7 @@ import { setupToRemember } from '@/core/worksheet/setupForm';
 import { createDraft } from '@/services/analysis/createDraft';
 import { discardEdit, saveWorksheet } from '@/services/analysis/worksheetStorage';
 import type { Capture } from '@/services/camera/capture.types';
+import { releaseUri } from '@/services/files/appFiles';
 import { targetsOfPhoto } from '@/services/storage/liveTargets';
 import { transact } from '@/services/storage/store';
 import { deleteWithUndo } from '@/stores/deleteWithUndo';
@@ -19,6 +20,7 @@ export async function startSheet(capture: Capture): Promise<string> {
     lastSetup,
     isOnline(useNetwork.getState()) ? null : installationId,
   );
+  releaseUri(capture.uri);
   showSheet(sheet.photoId, { sheet, unsaved: true });
   return sheet.photoId;
 }
