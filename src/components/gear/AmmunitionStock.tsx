@@ -6,13 +6,13 @@ import { formatMoney } from '@/core/inventory/money';
 import { boxesText, stockWarning } from '@/core/inventory/stock';
 import { lastsText } from '@/core/inventory/summary';
 import { NO_FIGURE } from '@/core/measure/formatting';
-import { useAmmunitionSummary } from '@/hooks/gear/useAmmunitionSummary';
+import { useGearHistory } from '@/hooks/gear/useGearHistory';
 import type { Ammunition } from '@/types/gear.types';
 import { Facts } from './Facts';
 import { Figures } from './Figures';
 
 export function AmmunitionStock({ ammo }: { ammo: Ammunition }): ReactElement {
-  const summary = useAmmunitionSummary(ammo.id);
+  const summary = useGearHistory(ammo)?.summary;
   const warning = stockWarning(ammo);
   const money = (which: 'valueOnHand' | 'firedCost' | 'spent'): string =>
     (summary && formatMoney(summary[which])) ?? NO_FIGURE;

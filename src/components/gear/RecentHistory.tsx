@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/shared/Button';
 import { Section } from '@/components/shared/Section';
-import { useHistoryLines } from '@/hooks/gear/useHistoryLines';
+import { useGearHistory } from '@/hooks/gear/useGearHistory';
 import { useGearNames } from '@/hooks/useGearNames';
 import type { Gear } from '@/types/gear.types';
 import { HistoryRow } from './HistoryRow';
@@ -12,7 +12,7 @@ const SHOWN = 3;
 export function RecentHistory({ gear }: { gear: Gear }): ReactElement | null {
   const navigation = useNavigation();
   const names = useGearNames();
-  const lines = useHistoryLines(gear);
+  const lines = useGearHistory(gear)?.lines;
   if (!lines?.length) return null;
   return (
     <Section title="History">

@@ -1,4 +1,5 @@
 import type { Ammunition } from '@/types/gear.types';
+import { groupBy } from '@/utils/groupBy';
 import { calibreKey, calibreOf } from './calibres';
 import { NO_MONEY, sumMoney } from './money';
 import type { Money } from './money';
@@ -31,17 +32,6 @@ export function monthOf(time: string | Date): string {
   return `${date.getFullYear()}-${String(date.getMonth() + 1).padStart(2, '0')}`;
 }
 
-function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
 const tally = (steps: readonly Step[]): Tally => ({ rounds: roundsIn(steps), cost: totalCost(steps) });
 
 const tallyBy = <Key>(steps: readonly Step[], keyOf: (step: Step) => Key): Map<Key, Tally> =>
@@ -51,7 +41,7 @@ function stockByCalibre(ledgers: readonly Ledger[]): CostReport['calibres'] {
   const stocked = ledgers.filter(({ ammo }) => ammo.quantityOnHand > 0 && !ammo.archivedAt);
   return [...groupBy(stocked, ({ ammo }) => calibreKey(ammo.caliber)).values()]
     .map((group) => {
-      const typed = group[0]?.ammo.caliber ?? '';
+      const typed = group[0].ammo.caliber;
       return {
         name: calibreOf(typed)?.name ?? (typed || 'No calibre'),
         rounds: group.reduce((sum, { ammo }) => sum + ammo.quantityOnHand, 0),

@@ -1,18 +1,18 @@
-import type { Firearm, Gear, Movement } from '@/types/gear.types';
+import type { Ammunition, Firearm, Movement } from '@/types/gear.types';
 import { NO_MONEY } from './money';
 import type { Money } from './money';
 import { openingOf } from './movements';
-import { replay } from './replay';
+import type { Replay } from './replay';
 import { openingCost } from './summary';
 
-/** A movement, or the opening, with the stock or the firearm's rounds in all that it left. */
+/** A movement, or the opening, with the stock or the firearm's rounds in all that it left. Listed newest first. */
 export interface HistoryLine {
   movement: Movement | null;
   balance: number | null;
   cost: Money;
 }
 
-function firearmLines({ openingRounds }: Firearm, history: readonly Movement[]): HistoryLine[] {
+export function firearmLines({ openingRounds }: Firearm, history: readonly Movement[]): HistoryLine[] {
   let balance = openingRounds ?? 0;
   const opening = balance ? [{ movement: null, balance, cost: NO_MONEY }] : [];
   return [
@@ -21,17 +21,10 @@ function firearmLines({ openingRounds }: Firearm, history: readonly Movement[]):
       balance = movement.type === 'count' ? movement.rounds : balance + movement.rounds;
       return { movement, balance, cost: NO_MONEY };
     }),
-  ];
+  ].reverse();
 }
 
-/** Newest first. */
-export function historyLines(gear: Gear, history: readonly Movement[]): HistoryLine[] {
-  if (gear.kind === 'firearm') return firearmLines(gear, history).reverse();
-  const opening = openingOf(gear);
-  const lines = replay(opening, history).steps.map(({ movement, stock, cost }) => ({
-    movement,
-    balance: stock,
-    cost,
-  }));
-  return [{ movement: null, balance: opening.rounds, cost: openingCost(gear) }, ...lines].reverse();
+export function ammunitionLines(ammo: Ammunition, { steps }: Replay): HistoryLine[] {
+  const lines = steps.map(({ movement, stock, cost }) => ({ movement, balance: stock, cost }));
+  return [{ movement: null, balance: openingOf(ammo).rounds, cost: openingCost(ammo) }, ...lines].reverse();
 }

@@ -11,8 +11,10 @@ interface Lot {
   used: number;
 }
 
-export interface Step {
-  movement: Movement;
+export type Flow = Pick<Movement, 'type' | 'rounds' | 'price'>;
+
+export interface Step<Moved = Movement> {
+  movement: Moved;
   /** What was left afterwards. */
   stock: number | null;
   /** What a purchase cost, or what the rounds of a firing had cost. */
@@ -21,8 +23,8 @@ export interface Step {
   unpriced: number;
 }
 
-export interface Replay {
-  steps: Step[];
+export interface Replay<Moved = Movement> {
+  steps: Step<Moved>[];
   valueOnHand: Money;
 }
 
@@ -52,12 +54,12 @@ function take(lots: Lot[], wanted: number): Taken {
  * Plays one ammunition's history from its opening, costing rounds first in, first out.
  * Rounds that no purchase explains, found by a count or fired from an empty stock, take the latest price until then.
  */
-export function replay(opening: Opening, history: readonly Movement[]): Replay {
+export function replay<Moved extends Flow>(opening: Opening, history: readonly Moved[]): Replay<Moved> {
   let stock = opening.rounds;
   let price = opening.price;
   const lots: Lot[] = [{ price, rounds: stock ?? 0, used: 0 }];
 
-  function apply(movement: Movement, held: number): Taken {
+  function apply(movement: Flow, held: number): Taken {
     const { type, rounds } = movement;
     if (type === 'purchase') {
       price = movement.price ?? price;
@@ -70,7 +72,7 @@ export function replay(opening: Opening, history: readonly Movement[]): Replay {
     return { cost: NO_MONEY, unpriced: 0 };
   }
 
-  const steps = history.map((movement): Step => {
+  const steps = history.map((movement): Step<Moved> => {
     const { cost, unpriced } = apply(movement, stock ?? 0);
     stock = stockAfter(stock, movement);
     return { movement, stock, cost, unpriced };

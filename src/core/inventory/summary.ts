@@ -1,11 +1,11 @@
 import { differenceInCalendarDays, parseISO, subDays } from 'date-fns';
 import { plural } from '@/core/records/names';
-import type { Ammunition, Movement } from '@/types/gear.types';
+import type { Ammunition } from '@/types/gear.types';
 import { moneyFor, sumMoney } from './money';
 import type { Money } from './money';
 import { isFiring, openingOf } from './movements';
-import { replay, totalCost } from './replay';
-import type { Step } from './replay';
+import { totalCost } from './replay';
+import type { Replay, Step } from './replay';
 
 const RECENT_DAYS = 90;
 /** One trip to the range is no daily rate. */
@@ -37,8 +37,7 @@ function recentRate(firings: readonly Step[], now: Date): number | null {
   return rounds / Math.min(RECENT_DAYS, Math.max(FEWEST_DAYS, daysInUse));
 }
 
-export function summarize(ammo: Ammunition, history: readonly Movement[], now: Date): AmmunitionSummary {
-  const { steps, valueOnHand } = replay(openingOf(ammo), history);
+export function summarize(ammo: Ammunition, { steps, valueOnHand }: Replay, now: Date): AmmunitionSummary {
   const firings = steps.filter(({ movement }) => isFiring(movement));
   const purchases = steps.filter(({ movement }) => movement.type === 'purchase');
   return {

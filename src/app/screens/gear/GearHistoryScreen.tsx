@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 import { HistoryRow } from '@/components/gear/HistoryRow';
 import { Missing } from '@/components/gear/Missing';
 import { listContent, Screen } from '@/components/shared/Screen';
-import { useHistoryLines } from '@/hooks/gear/useHistoryLines';
+import { useGearHistory } from '@/hooks/gear/useGearHistory';
 import { useGearNames } from '@/hooks/useGearNames';
 import { useRecord } from '@/hooks/useRecord';
 import type { ScreenProps } from '@/types/navigation.types';
@@ -11,7 +11,7 @@ import type { ScreenProps } from '@/types/navigation.types';
 export function GearHistoryScreen({ route }: ScreenProps<'GearHistory'>): ReactElement {
   const { kind, gearId } = route.params;
   const gear = useRecord(kind, gearId);
-  const lines = useHistoryLines({ kind, id: gearId });
+  const lines = useGearHistory({ kind, id: gearId })?.lines;
   const names = useGearNames();
   if (!gear) return <Missing title="History" record={gear} />;
   return (

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
+import type { Flow } from '@/core/inventory/replay';
 import type { Movement, Price } from '@/types/gear.types';
 import type { Db } from '../tables';
 
-export type GearColumn = 'ammoId' | 'firearmId';
+type GearColumn = 'ammoId' | 'firearmId';
 
 /** Rows cross from SQLite one call each, which is most of the time of a long history. One JSON text does not. */
 export async function packedRows<Row>(
@@ -60,4 +61,31 @@ export async function latestPriced(db: Db, ammoId: string): Promise<{ id: string
     .limit(1)
     .executeTakeFirst();
   return row?.price ? { id: row.id, price: JSON.parse(row.price) as Price } : null;
+}
+
+type Place = Pick<Movement, 'at' | 'id'>;
+
+/** Whether any other movement of this gear is as late as the earliest of these. */
+export async function isFollowed(
+  db: Db,
+  column: GearColumn,
+  gearId: string,
+  places: readonly Place[],
+): Promise<boolean> {
+  const { rows } = await sql<{ id: string }>`
+    select id from movements
+    where ${sql.ref(column)} = ${gearId} and at >= ${places.map(({ at }) => at).sort()[0]}
+    limit ${places.length + 1}`.execute(db);
+  return rows.some((row) => !places.some(({ id }) => id === row.id));
+}
+
+/** Only what it takes to cost the next firing, which is a tenth of the whole history's size. */
+export async function flowsBefore(db: Db, ammoId: string, { at, id }: Place): Promise<Flow[]> {
+  const rows = await packedRows<[Movement['type'], number, Price | null]>(
+    db,
+    sql`type, rounds, json(price)`,
+    sql`select type, rounds, price from movements
+      where ammoId = ${ammoId} and (at, id) < (${at}, ${id}) and id != ${id} order by at, id`,
+  );
+  return rows.map(([type, rounds, price]) => ({ type, rounds, price }));
 }

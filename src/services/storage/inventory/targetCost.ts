@@ -1,18 +1,18 @@
 import { formatMoney } from '@/core/inventory/money';
-import { movementOf, openingOf, withMovement } from '@/core/inventory/movements';
+import { movementOf, openingOf } from '@/core/inventory/movements';
 import { replay } from '@/core/inventory/replay';
 import { plural } from '@/core/records/names';
 import type { Target } from '@/types/target.types';
 import { findRecord } from '../rows';
 import type { Db } from '../tables';
-import { historyOf } from './history';
+import { flowsBefore } from './history';
 
 /** What a target's rounds cost, whether or not it is saved yet. Null when they had no price. */
 export async function targetCostText(db: Db, target: Target): Promise<string | null> {
   const ammo = await findRecord(db, 'ammunition', target.ammoId);
   if (!ammo) return null;
-  const history = withMovement(await historyOf(db, 'ammoId', ammo.id), movementOf(target));
-  const step = replay(openingOf(ammo), history).steps.find(({ movement }) => movement.id === target.id);
+  const firing = movementOf(target);
+  const step = replay(openingOf(ammo), [...(await flowsBefore(db, ammo.id, firing)), firing]).steps.at(-1);
   const cost = step && formatMoney(step.cost);
   if (!cost) return null;
   return step.unpriced ? `${cost}, and ${plural(step.unpriced, 'round')} with no price` : cost;
