@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { cpSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { backendAt } from '@/api/backend';
-import { makeFirearm, makeTarget } from '@/core/records/testing/makeRecords';
+import { makeFirearm } from '@/core/records/testing/makeRecords';
 import { jpegOf, newEmail } from '@/services/sync/testing/samples';
 import { testDevice } from '@/services/sync/testing/testDevice';
 import type { Backend } from '@/types/api.types';
@@ -99,9 +99,7 @@ describe('on the embedded database', () => {
     const backup = `${host.dataDir}-backup`;
     await whileStopped(() => cpSync(host.dataDir, backup, { recursive: true }));
     const device = await testDevice(userId);
-    const target = makeTarget();
-    device.photos.set(target.id, jpegOf(1));
-    await device.save(target);
+    const target = await device.shoot();
     await device.sync(backend());
     await whileStopped(() => {
       rmSync(host.dataDir, { recursive: true });

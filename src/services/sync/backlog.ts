@@ -46,18 +46,22 @@ export async function readBacklog(db: Db): Promise<Backlog> {
   const states = await db
     .selectFrom('records')
     .select(({ fn }) => ['syncState', fn.countAll<number>().as('count')])
-    .where('syncState', 'in', ['pending', 'error'])
+    .where('syncState', 'in', ['local', 'pending', 'error'])
     .groupBy('syncState')
     .execute();
   const uploads = await db
     .selectFrom('photoUploads')
     .select(({ fn }) => [fn.countAll<number>().as('photos'), fn.count<number>('failure').as('failed')])
-    .where('photoId', 'in', db.selectFrom('liveTargets').select('photoId'))
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('liveTargets').select('id').whereRef('liveTargets.photoId', '=', 'photoUploads.photoId'),
+      ),
+    )
     .executeTakeFirstOrThrow();
   const count = (state: string): number => states.find(({ syncState }) => syncState === state)?.count ?? 0;
   const failed = count('error') + uploads.failed;
   return {
-    changes: count('pending') + count('error'),
+    changes: count('local') + count('pending') + count('error'),
     photos: uploads.photos,
     failed,
     problems: failed ? await listProblems(db) : [],

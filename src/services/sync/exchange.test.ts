@@ -94,9 +94,8 @@ test('a record that this version cannot read blocks nothing, and an update reads
 test('a photo that fails holds up no other, and a refused one is shown', async () => {
   const { backend, devices } = await signedInDevices(1);
   const [device] = devices;
-  const [refused, fine] = [makeTarget(), makeTarget()];
-  device.photos.set(refused.id, Uint8Array.of(1, 2, 3)).set(fine.id, jpegOf(1));
-  await device.save(refused, fine);
+  await device.shoot({}, Uint8Array.of(1, 2, 3));
+  const fine = await device.shoot();
   await expect(device.sync({ ...backend, putPhoto: () => Promise.reject(noAnswer()) })).rejects.toThrow();
   expect(await readBacklog(device.db)).toMatchObject({ changes: 0, photos: 2, failed: 0 });
   await expect(device.sync(backend)).rejects.toMatchObject({ status: 415 });
@@ -109,6 +108,18 @@ test('a photo that fails holds up no other, and a refused one is shown', async (
 });
 
 describe('with no account', () => {
+  test('the first account to sign in gets what is there, and nothing that was deleted', async () => {
+    const { backend, userId } = await signedInDevices(0);
+    const device = await testDevice();
+    const [kept, dropped] = [await device.shoot(), await device.shoot()];
+    await device.remove(dropped);
+    await device.claim(userId);
+    expect(await readBacklog(device.db)).toMatchObject({ changes: 2 });
+    await device.sync(backend);
+    expect(await device.all()).toMatchObject([{ id: kept.id, ownerId: userId, syncState: 'synced' }]);
+    expect([await backend.getPhoto(kept.id), await backend.getPhoto(dropped.id)]).toEqual([jpegOf(1), null]);
+  });
+
   test('a photo is purged with its last target, once the undo is over', async () => {
     const device = await testDevice();
     const first = makeTarget();
@@ -148,9 +159,7 @@ describe('with no account', () => {
   test('records join an account that has a store already, and a wipe leaves no row or photo', async () => {
     const { backend, userId, devices } = await signedInDevices(1);
     const unowned = await testDevice();
-    const target = makeTarget();
-    unowned.photos.set(target.id, jpegOf(1));
-    await unowned.save(target);
+    const target = await unowned.shoot();
     await copyRecords(unowned.db, devices[0]!.db, userId);
     await devices[0]!.sync(backend);
     expect((await backend.pull()).records).toMatchObject([{ id: target.id }]);

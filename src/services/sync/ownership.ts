@@ -10,7 +10,11 @@ import type { Device } from './device';
 
 /** Makes the next sync push and pull everything. */
 export async function startOver(trx: Db): Promise<void> {
-  await trx.updateTable('records').set({ syncState: 'pending' }).execute();
+  await trx
+    .updateTable('records')
+    .set({ syncState: 'pending' })
+    .where('syncState', 'in', ['synced', 'error'])
+    .execute();
   await moveBookmark(trx, { since: undefined, seen: undefined, unreadable: [] });
 }
 
@@ -19,7 +23,13 @@ export async function claimStore(trx: Db, { server, userId }: StoreOwner): Promi
   const sameUser = (await readLocalValue(trx, OWNER_KEY)) === userId;
   if (sameUser && (await readBookmark(trx)).server === server) return;
   await writeLocalValue(trx, OWNER_KEY, userId);
-  await trx.updateTable('records').set({ ownerId: userId }).execute();
+  // Rewriting a long history would hold up the sign-in, so live records stay 'local' until their first push.
+  await trx
+    .updateTable('records')
+    .set({ syncState: 'pending' })
+    .where('syncState', '=', 'local')
+    .where('deletedAt', '>', '')
+    .execute();
   await moveBookmark(trx, { server, lastSyncedAt: undefined });
   await startOver(trx);
 }

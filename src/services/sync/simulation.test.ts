@@ -105,6 +105,7 @@ async function play(skews: number[], steps) {
       );
       const sibling = pick % 2 ? live('target') : undefined;
       const target = makeTarget({
+        photoLocalUri: 'photo.jpg',
         id: id(),
         firearmId,
         ammoId,

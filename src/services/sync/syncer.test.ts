@@ -43,7 +43,7 @@ afterEach(async () => {
 
 test('an edit goes out at once with its photo, and one from elsewhere arrives by itself', async () => {
   const { backend, device, app, save } = await openApp();
-  const target = makeTarget();
+  const target = makeTarget({ photoLocalUri: 'photo.jpg' });
   device.photos.set(target.id, jpegOf(1));
   const state = await save(target);
   await pass(1);

@@ -1,14 +1,17 @@
+import { photoIdOf } from '@/core/records/fields';
+import { makeTarget } from '@/core/records/testing/makeRecords';
 import { openDatabase } from '@/services/storage/database';
 import { deleteRecords, saveRecords } from '@/services/storage/records';
 import { fromRow } from '@/services/storage/rows';
 import { memoryConnection } from '@/services/storage/testing/memoryConnection';
 import type { Backend } from '@/types/api.types';
 import type { AnyRecord } from '@/types/record.types';
+import type { Target } from '@/types/target.types';
 import { exchange } from '../exchange';
 import { claimStore } from '../ownership';
 import { uploadNextPhoto } from '../uploadPhotos';
 import { MemoryBackend } from './memoryBackend';
-import { newEmail, PASSWORD } from './samples';
+import { jpegOf, newEmail, PASSWORD } from './samples';
 
 /** A real SQLite store with photos in memory. Without a user it has no owner. */
 export async function testDevice(userId?: string) {
@@ -32,6 +35,13 @@ export async function testDevice(userId?: string) {
           records.map(({ id }) => id),
         ),
       ),
+    /** Saves a target with a photo. */
+    async shoot(fields: Partial<Target> = {}, jpeg: Uint8Array = jpegOf(1)) {
+      const target = makeTarget({ photoLocalUri: 'photo.jpg', ...fields });
+      photos.set(photoIdOf(target), jpeg);
+      await device.save(target);
+      return target;
+    },
     /** Deleted ones too. */
     all: async () =>
       (await db.selectFrom('records').selectAll().orderBy('id').execute()).map((row) => fromRow(row)),
