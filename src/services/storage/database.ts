@@ -49,6 +49,8 @@ async function migrate(db: Db): Promise<void> {
   const version = rows[0]?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new Error('Your data was saved by a newer version. Update the app.');
   if (version === MIGRATIONS.length) return;
+  // A browser pays for each page that it reads, whatever its size. Only a new file takes this.
+  await sql`pragma page_size = 16384`.execute(db);
   await db.transaction().execute(async (trx) => {
     for (const statement of MIGRATIONS.slice(version).flat()) await sql.raw(statement).execute(trx);
     await sql.raw(`pragma user_version = ${MIGRATIONS.length}`).execute(trx);

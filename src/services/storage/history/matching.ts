@@ -25,9 +25,12 @@ function dayTests({ fromDay, toDay }: HistoryFilter): Test[] {
   return tests;
 }
 
+export const needsSessions = (filter: HistoryFilter): boolean =>
+  dayTests(filter).length > 0 || CONDITIONS.some((condition) => filter[condition] !== undefined);
+
 /** The filter, for a query of `liveTargets` or `groupSums` as `t`, left-joined to `liveSessions` as `s`. */
 export function matching(filter: HistoryFilter): Test {
-  const tests: Test[] = [sql`1`, ...dayTests(filter)];
+  const tests: Test[] = dayTests(filter);
   const add = (column: string, value: string | number | null | undefined): void => {
     if (value !== undefined) tests.push(sql`${sql.ref(column)} is ${value}`);
   };
@@ -38,5 +41,5 @@ export function matching(filter: HistoryFilter): Test {
   add('t.sessionId', filter.sessionId);
   add('t.distanceYd', filter.distanceYd);
   for (const condition of CONDITIONS) add(`s.${condition}`, filter[condition]);
-  return sql`${sql.join(tests, sql` and `)}`;
+  return tests.length > 0 ? sql`${sql.join(tests, sql` and `)}` : sql`1`;
 }

@@ -5,7 +5,7 @@ import type { HistoryFilter } from '@/types/history.types';
 import type { Target } from '@/types/target.types';
 import { fromRow } from '../rows';
 import type { Db, Tables } from '../tables';
-import { matching } from './matching';
+import { matching, needsSessions } from './matching';
 
 const PAGE_SIZE = 30;
 
@@ -71,8 +71,10 @@ export const listedTargets = (db: Db, ids: readonly string[]): Promise<ListedTar
   readListed(listing(db, {}).where('t.id', 'in', ids));
 
 export async function countTargets(db: Db, filter: HistoryFilter): Promise<number> {
-  const { count } = await listing(db, filter)
-    .select(sql<number>`count(*)`.as('count'))
-    .executeTakeFirstOrThrow();
+  // Without the join, SQLite counts from an index and leaves the table unread.
+  const from = needsSessions(filter)
+    ? listing(db, filter)
+    : (db.selectFrom('liveTargets as t').where(matching(filter)) as Listing);
+  const { count } = await from.select(sql<number>`count(*)`.as('count')).executeTakeFirstOrThrow();
   return count;
 }

@@ -11,6 +11,6 @@ export const records = [
   `create index targetsByAmmo on liveTargets (ammoId, createdAt, id)`,
   `create index targetsBySession on liveTargets (sessionId, createdAt, id)`,
   `create index targetsByPhoto on liveTargets (photoId)`,
-  `create index draftTargets on liveTargets (createdAt) where status = 'draft'`,
+  `create index draftTargets on liveTargets (createdAt, id) where status = 'draft'`,
   `create table localValues (key text primary key, value text not null)`,
 ];
