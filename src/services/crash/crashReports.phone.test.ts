@@ -20,16 +20,17 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
 
 /** Starts the app, has a sync fail and the app crash, and returns what became of both. */
 async function failAndCrash(native: Partial<typeof mockNative>) {
-  jest.resetModules();
   Object.assign(mockNative, { linked: true, connected: true, reports: [] }, native);
   const endApp = jest.fn();
   let handler = endApp;
   const ErrorUtils = { getGlobalHandler: () => handler, setGlobalHandler: (next) => (handler = next) };
   Object.assign(globalThis, { __DEV__: false, ErrorUtils });
-  const { reportFault, startCrashReports } = jest.requireActual('./crashReports');
-  const { CallError } = jest.requireActual('@/core/sync/CallError');
-  startCrashReports();
-  reportFault(new CallError(503, 'Refused Grandad’s rifle'), 'sync');
+  jest.isolateModules(() => {
+    const { reportFault, startCrashReports } = jest.requireActual('./crashReports');
+    const { CallError } = jest.requireActual('@/core/sync/CallError');
+    startCrashReports();
+    reportFault(new CallError(503, 'Refused Grandad’s rifle'), 'sync');
+  });
   handler(new TypeError('Bad note: meet\n    at Grandad’s farm 10:30'), true);
   await new Promise((settled) => setTimeout(settled));
   return { reports: mockNative.reports, ended: endApp.mock.calls.map(([, fatal]) => fatal) };
