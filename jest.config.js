@@ -14,8 +14,8 @@ module.exports = {
       modulePathIgnorePatterns: ['<rootDir>/training/\\.'],
       moduleFileExtensions: ['node.ts', 'ts', 'tsx', 'js', 'cjs', 'json', 'node'],
       moduleNameMapper: alias,
-      transform: { '\\.(tsx?|mjs)$': '<rootDir>/scripts/jestTransform.js' },
-      transformIgnorePatterns: ['/node_modules/.*(?<!\\.mjs)$'],
+      transform: { '\\.(tsx?|mjs)$|@litertjs/.*\\.js$': '<rootDir>/scripts/jestTransform.js' },
+      transformIgnorePatterns: ['/node_modules/(?!@litertjs/).*(?<!\\.mjs)$'],
     },
     {
       // The phone's own adapters, against fakes of the native modules.

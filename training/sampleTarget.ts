@@ -54,7 +54,7 @@ async function writeSample(): Promise<void> {
     bulletIn: BULLET_IN,
     shots: SHOTS,
     style: RIFLE_HOLES,
-    seed: 3,
+    seed: 4,
   });
   await sharp(photo).jpeg({ quality: 85, mozjpeg: true, progressive: false }).toFile(PHOTO_FILE);
   const facts = {

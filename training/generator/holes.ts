@@ -153,7 +153,7 @@ function drawBacker(brush: Brush, tears: Tear[], style: HoleStyle): void {
   for (const { centre, radius } of tears) {
     if (!backerHole) break;
     const at = polar(centre, drift + random.normal(0.7), random.between(0, 0.3));
-    const colour = random.chance(0.85) ? grey(random, 0, 40) : grey(random, 120, 255);
+    const colour = random.chance(0.92) ? grey(random, 0, 40) : grey(random, 120, 255);
     fill(brush, blob(random, at, radius * random.between(0.35, 0.9), 0.25, 0.12), css(colour, backerHole));
   }
   // Shreds of paper and backer that hang in the opening.

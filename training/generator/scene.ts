@@ -55,29 +55,37 @@ const PRINTS: [weight: number, print: { draw: Print; dark: boolean }][] = [
   [19, { draw: (brush, _, photos) => drawPicture(brush, photos), dark: true }],
 ];
 
-function scatterShots({ random, reach }: Brush): Point[] {
+function scatterShots({ random, reach }: Brush, tight: boolean): Point[] {
   const shots: Point[] = [];
-  if (random.chance(0.1)) return shots;
-  const tight = random.chance(0.2);
-  random.times(tight ? 2 : 3, tight ? 4 : 10, () => {
+  if (!tight && random.chance(0.1)) return shots;
+  random.times(tight ? 5 : 3, 10, () => {
     const count = tight
-      ? random.whole(2, 6)
+      ? random.pick([1, 2, 3, 3, 4, 5, 5, 5, 5, 6, 8])
       : random.weighted([
           [22, 1],
           [3, 2],
           [1, 3],
         ]);
-    const group = chainOfShots(random, random.point(reach * 0.9), count, tight ? 0.38 : 0.5, tight ? 1 : 1.4);
-    if (group.every((shot) => shots.every((other) => distance(shot, other) > 0.9))) shots.push(...group);
+    const group = chainOfShots(
+      random,
+      random.point(reach * 0.85),
+      count,
+      tight ? 0.38 : 0.55,
+      tight ? 0.95 : 1.4,
+    );
+    if (group.every((shot) => shots.every((other) => distance(shot, other) > (tight ? 1.3 : 0.9))))
+      shots.push(...group);
   });
   return shots;
 }
 
 /** From bullet diameters to scene pixels, with a wrongly stated bullet size and some tilt left in. */
-function viewOf(random: Random): { view: Matrix; bulletPx: number } {
-  const sizeError = random.chance(0.3) ? random.scale(0.72, 1.35) : Math.exp(random.normal(0.06));
+function viewOf(random: Random, careless: number): { view: Matrix; bulletPx: number } {
+  const sizeError = random.chance(careless)
+    ? random.scale(0.72, 1.35)
+    : Math.exp(random.normal(0.015 + careless / 7));
   const bulletPx = BULLET_AT_NETWORK * sizeError;
-  const squash = Math.exp(random.normal(random.chance(0.25) ? 0.11 : 0.025));
+  const squash = Math.exp(random.normal(random.chance(careless) ? 0.11 : 0.025));
   const tiltAxis = random.angle();
   const view = chain(
     rotation((random.chance(0.7) ? random.normal(0.05) : random.angle()) - tiltAxis),
@@ -89,7 +97,9 @@ function viewOf(random: Random): { view: Matrix; bulletPx: number } {
 }
 
 export async function generateScene(random: Random, photos: Image[]): Promise<Scene> {
-  const { view, bulletPx } = viewOf(random);
+  const tight = random.chance(0.2);
+  // The shots in a ragged hole can be told apart only when the bullet's size is about right.
+  const { view, bulletPx } = viewOf(random, tight ? 0.08 : 0.3);
   const canvas = createCanvas(SCENE_SIDE * OVERSAMPLING, SCENE_SIDE * OVERSAMPLING);
   const ctx = canvas.getContext('2d');
   const [a, c, e, b, d, f] = chain(view, scaling(OVERSAMPLING));
@@ -98,11 +108,11 @@ export async function generateScene(random: Random, photos: Image[]): Promise<Sc
   const brush = { ctx, random, reach: SCENE_SIDE / 2 / bulletPx };
   const palette = { paper: paperColour(random), ink: inkColour(random) };
   const print = random.weighted(PRINTS);
-  const shots = scatterShots(brush);
+  const shots = scatterShots(brush, tight);
 
   flood(brush, css(palette.paper));
   print.draw(brush, palette, photos);
-  random.times(1, random.pick([4, 10, 20]), () => drawDistractor(brush, palette));
+  random.times(1, tight ? 4 : random.pick([4, 10, 20]), () => drawDistractor(brush, palette));
   if (random.chance(0.1)) markWithPen(brush, shots);
   drawHoles(brush, shots, holeStyle(random, anyHoleKind(random, print.dark), palette.paper));
   if (random.chance(0.6))

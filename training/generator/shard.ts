@@ -1,9 +1,10 @@
 // Writes one file of training scenes: tsx shard.ts SEED OUT_FOLDER REAL_PHOTOS
 import { loadImage } from '@napi-rs/canvas';
+import { existsSync } from 'node:fs';
 import { rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { CELL_PX } from '@/core/vision/holes/network';
+import { CELL_PX, PEAK_WIDTH_PX } from '@/core/vision/holes/network';
 import { Random } from './random';
 import { backdropFrom, cutScene, readBoxedPhotos } from './realScene';
 import { generateScene, SCENE_SIDE, type Scene } from './scene';
@@ -11,7 +12,6 @@ import { generateScene, SCENE_SIDE, type Scene } from './scene';
 const GENERATED_SCENES = 920;
 const REAL_PHOTOS = 20;
 const CUTS_PER_PHOTO = 4;
-const PEAK_WIDTH_PX = 2.4;
 const CELLS = SCENE_SIDE / CELL_PX;
 
 /** What the network should answer for each cell: a peak at each centre, and the area that bullets passed through. */
@@ -38,6 +38,8 @@ function answersFor({ shots, bulletPx }: Scene): Uint8Array {
 }
 
 async function writeShard(seed: number, folder: string, realFolder: string): Promise<void> {
+  const file = path.join(folder, String(seed).padStart(5, '0'));
+  if (existsSync(`${file}.scenes`)) return;
   sharp.concurrency(1);
   sharp.cache(false);
   const random = new Random(seed);
@@ -50,12 +52,12 @@ async function writeShard(seed: number, folder: string, realFolder: string): Pro
     const image = await loadImage(photo.file);
     for (let count = 0; count < CUTS_PER_PHOTO; count++) scenes.push(await cutScene(random, photo, image));
   }
-  const file = path.join(folder, String(seed).padStart(5, '0'));
   await writeFile(
     `${file}.part`,
     scenes.flatMap((scene) => [scene.rgb, answersFor(scene)]),
   );
   await rename(`${file}.part`, `${file}.scenes`);
+  console.log(`Wrote ${file}.scenes`);
 }
 
 const [seed = '', folder = '', realFolder = ''] = process.argv.slice(2);

@@ -26,10 +26,10 @@ export interface TargetShoot {
 /** A jacketed rifle bullet through copy paper on cardboard. */
 export const RIFLE_HOLES: HoleStyle = {
   opening: 0.7,
-  lobes: 0.1,
+  lobes: 0.07,
   jag: 0.09,
   backer: [42, 32, 25],
-  backerHole: 0.8,
+  backerHole: 0,
   shadow: { angle: 1, length: 0.15, strength: 0.6 },
   wipe: { colour: [62, 62, 66], strength: 0.8, patchiness: 0.45 },
   core: WHITE,

@@ -10,7 +10,9 @@ from model import initial_weights, training_logits
 from optimiser import Optimiser
 from patches import Place, any_place, cut_batch, open_shards
 
-BATCH = 24
+BATCH = 32
+# Parts of a batch run side by side, which uses the cores better than sharing each small operation.
+PARTS = 4
 WARM_UP_STEPS = 100
 REPORT_EVERY = 500
 COVER_WEIGHT = 0.04
@@ -18,7 +20,7 @@ COVER_WEIGHT = 0.04
 STRAY_WEIGHT = 1.5
 # Patches with a stray peak this high are shown again later, and fill up to this much of a batch.
 STRAY_PEAK = 0.25
-REPEATS = 5
+REPEATS = 6
 REPEAT_DELAY = 600
 # A hole that the patch cuts through cannot be judged, so the outermost cells are not scored.
 EDGE_CELLS = 2
@@ -49,7 +51,8 @@ def fit(scenes: Path, out: Path, steps: int, peak_rate: float, seed: int, start:
         recoloured = tf.reshape(tf.reshape(tf.cast(rgb, tf.float32), (BATCH, -1, 3)) @ (colours / 127.5), rgb.shape)
         pixels = tf.clip_by_value(recoloured - 1, -1, 1)
         with tf.GradientTape() as tape:
-            loss, strays = judge(training_logits(weights, pixels), tf.cast(answers, tf.float32) / 255)
+            parts = [training_logits(weights, part, index == 0) for index, part in enumerate(tf.split(pixels, PARTS))]
+            loss, strays = judge(tf.concat(parts, 0), tf.cast(answers, tf.float32) / 255)
         optimiser.apply(tape.gradient(loss, optimiser.weights), rate)
         return loss, strays
 
@@ -82,8 +85,7 @@ if __name__ == "__main__":
     parser.add_argument("--rate", type=float, default=0.02)
     parser.add_argument("--seed", type=int, default=1)
     parser.add_argument("--start", type=Path, help="a checkpoint to go on from")
-    parser.add_argument("--threads", type=int, default=2)
     arguments = parser.parse_args()
-    tf.config.threading.set_intra_op_parallelism_threads(arguments.threads)
-    tf.config.threading.set_inter_op_parallelism_threads(arguments.threads)
+    tf.config.threading.set_intra_op_parallelism_threads(1)
+    tf.config.threading.set_inter_op_parallelism_threads(PARTS)
     fit(arguments.scenes, arguments.out, arguments.steps, arguments.rate, arguments.seed, arguments.start)

@@ -22,7 +22,7 @@ LAYERS = {
 }
 ANSWERS = 2
 NORM_EPSILON = 1e-3
-NORM_MOMENTUM = 0.03
+NORM_MOMENTUM = 0.015
 
 Convolve = Callable[[str, tf.Tensor], tf.Tensor]
 Weights = dict[str, tf.Variable]
@@ -64,14 +64,15 @@ def logits(pixels: tf.Tensor, convolve: Convolve, head: tuple[tf.Tensor, tf.Tens
     return tf.nn.depth_to_space(tf.nn.conv2d(fine, head[0], 1, "SAME") + head[1], 2)
 
 
-def training_logits(weights: Weights, pixels: tf.Tensor) -> tf.Tensor:
+def training_logits(weights: Weights, pixels: tf.Tensor, track_norms: bool) -> tf.Tensor:
     def convolve(name: str, features: tf.Tensor) -> tf.Tensor:
         features = tf.nn.conv2d(features, weights[f"{name}.kernel"], LAYERS[name][1], "SAME")
         features, mean, variance = tf.compat.v1.nn.fused_batch_norm(
             features, weights[f"{name}.scale"], weights[f"{name}.shift"], epsilon=NORM_EPSILON
         )
-        for running, seen in ((weights[f"{name}.mean"], mean), (weights[f"{name}.variance"], variance)):
-            running.assign_add(NORM_MOMENTUM * (seen - running))
+        if track_norms:
+            for running, seen in ((weights[f"{name}.mean"], mean), (weights[f"{name}.variance"], variance)):
+                running.assign_add(NORM_MOMENTUM * (seen - running))
         return features
 
     return logits(pixels, convolve, (weights["head.weights"], weights["head.shift"]))

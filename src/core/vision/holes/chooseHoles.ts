@@ -1,58 +1,73 @@
 import { distance } from '@/core/geometry/points';
-import type { Point } from '@/types/geometry.types';
 import type { FoundHole } from '@/types/vision.types';
 import type { AnswerMap } from './answerMap';
 import { confidenceOf, DOUBTFUL_BELOW, PLAUSIBLE_FROM, REPORTED_FROM } from './confidence';
-import { BULLET_AT_NETWORK } from './network';
-import { CLOSEST_SHOTS_PX, type Peak } from './peaks';
-import { fitShotBeside } from './raggedHole';
+import { outlinesAround, type Cell } from './outlines';
+import type { Peak } from './peaks';
+import { fitOneMore, T } from './raggedHole';
 
-/** Fills a short count with the best of the weak peaks and of the discs that fit ragged holes. */
-function makeUpCount(
-  found: FoundHole[],
-  weak: FoundHole[],
-  map: AnswerMap,
-  allowed: (point: Point) => boolean,
-  shotsFired: number,
-): FoundHole[] {
-  const holes = [...found];
-  const fitted = new Map<FoundHole, FoundHole[]>();
-  const fitBeside = (hole: FoundHole): FoundHole[] => {
-    const shot = fitShotBeside(map, hole, holes);
-    if (!shot || !allowed(shot)) return [];
-    return [{ x: shot.x, y: shot.y, confidence: Math.min(REPORTED_FROM, shot.support), estimated: true }];
-  };
-  while (holes.length < shotsFired) {
-    for (const hole of holes) if (!fitted.has(hole)) fitted.set(hole, fitBeside(hole));
-    const free = weak.filter((peak) => holes.every((hole) => distance(hole, peak) >= CLOSEST_SHOTS_PX));
-    const [next] = [...free, ...[...fitted.values()].flat()].sort((a, b) => b.confidence - a.confidence);
-    if (!next) break;
-    holes.push(next);
-    for (const hole of holes) if (distance(hole, next) < 2 * BULLET_AT_NETWORK) fitted.delete(hole);
-  }
-  return holes;
+/** The holes taken so far from one opening in the paper. */
+interface Opening {
+  cells: Cell[];
+  peaks: FoundHole[];
+  holes: FoundHole[];
 }
+
+/** What an opening would hold with one more shot, and how well the picture supports that. */
+interface Offer {
+  holes: FoundHole[];
+  confidence: number;
+}
+
+function offerOf(map: AnswerMap, { cells, peaks, holes }: Opening): Offer | null {
+  const [highest] = peaks;
+  const fit = fitOneMore(map, cells, holes);
+  if (!fit) {
+    const plausible = !holes.length && highest && highest.confidence >= PLAUSIBLE_FROM;
+    return plausible ? { holes: [highest], confidence: highest.confidence } : null;
+  }
+  const confidence = Math.min(REPORTED_FROM, fit.support);
+  return {
+    confidence,
+    holes: fit.shots.map((shot, index) => {
+      // A peak is more exact than the fit wherever the two agree.
+      const { x, y } = peaks.find((peak) => distance(peak, shot) < T.snap) ?? shot;
+      return { ...(holes[index] ?? { confidence, estimated: true }), x, y };
+    }),
+  };
+}
+
+/** Adds the best supported shot, again and again, until the count is met or nothing supports another. */
+function makeUpCount(candidates: FoundHole[], map: AnswerMap, missing: number): FoundHole[] {
+  const openings = outlinesAround(map, candidates).map(({ cells, seeds }) => {
+    const opening = { cells, peaks: seeds, holes: seeds.filter(isLikely) };
+    return { ...opening, offer: offerOf(map, opening) };
+  });
+  for (let added = 0; added < missing; added++) {
+    const [best] = [...openings].sort((a, b) => (b.offer?.confidence ?? 0) - (a.offer?.confidence ?? 0));
+    if (!best?.offer) break;
+    best.holes = best.offer.holes;
+    best.offer = offerOf(map, best);
+  }
+  return openings.flatMap(({ holes }) => holes).sort((a, b) => b.confidence - a.confidence);
+}
+
+const isLikely = ({ confidence }: FoundHole): boolean => confidence >= REPORTED_FROM;
 
 /**
  * Turns peaks, highest first, into holes. A shot count settles the doubtful ones, but a confident hole is
  * never dropped for it and none is added that the picture does not support.
  */
-export function chooseHoles(
-  peaks: Peak[],
-  map: AnswerMap,
-  allowed: (point: Point) => boolean,
-  shotsFired?: number,
-): FoundHole[] {
+export function chooseHoles(peaks: Peak[], map: AnswerMap, shotsFired?: number): FoundHole[] {
   const candidates = peaks.map(({ x, y, height }) => ({
     x,
     y,
     confidence: confidenceOf(height),
     estimated: false,
   }));
-  const likely = candidates.filter(({ confidence }) => confidence >= REPORTED_FROM);
+  const likely = candidates.filter(isLikely);
   if (!shotsFired) return likely;
   if (likely.length >= shotsFired)
     return likely.filter(({ confidence }, rank) => rank < shotsFired || confidence >= DOUBTFUL_BELOW);
-  const weak = candidates.slice(likely.length).filter(({ confidence }) => confidence >= PLAUSIBLE_FROM);
-  return makeUpCount(likely, weak, map, allowed, shotsFired);
+  return makeUpCount(candidates, map, shotsFired - likely.length);
 }

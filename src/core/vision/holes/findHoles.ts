@@ -40,7 +40,7 @@ export async function findHoles(
     await letScreenUpdate();
   }
 
-  const holes = chooseHoles(peaksIn(map), map, area.includes, search.shotsFired);
+  const holes = chooseHoles(peaksIn(map), map, search.shotsFired).filter(area.includes);
   search.onProgress?.(1);
   return holes.map((hole) => ({ ...hole, ...project(area.toSheet, hole) }));
 }

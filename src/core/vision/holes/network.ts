@@ -4,6 +4,8 @@ export const BULLET_AT_NETWORK = 16;
 export const TILE_PX = 256;
 /** It answers once for each square cell of this many pixels a side. */
 export const CELL_PX = 2;
+/** It was taught to mark each centre with a Gaussian of this deviation. */
+export const PEAK_WIDTH_PX = 2.4;
 
 export interface HoleNetwork {
   /**

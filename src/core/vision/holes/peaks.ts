@@ -5,7 +5,7 @@ import { BULLET_AT_NETWORK, CELL_PX } from './network';
 
 const LOWEST_PEAK = 0.2;
 /** Two centres nearer than this cannot be told from one. */
-export const CLOSEST_SHOTS_PX = 0.33 * BULLET_AT_NETWORK;
+const CLOSEST_SHOTS_PX = 0.33 * BULLET_AT_NETWORK;
 /** Bounds the work on a photo of gravel or of a riddled backer. */
 const MOST_PEAKS = 1500;
 

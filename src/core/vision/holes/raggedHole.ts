@@ -1,66 +1,100 @@
 import { distance } from '@/core/geometry/points';
 import type { Point } from '@/types/geometry.types';
-import { answerAt, cellAt, CENTRE, COVER, middleOf, type AnswerMap } from './answerMap';
-import { BULLET_AT_NETWORK, CELL_PX } from './network';
-import { CLOSEST_SHOTS_PX } from './peaks';
+import { answerAt, CENTRE, COVER, type AnswerMap } from './answerMap';
+import { BULLET_AT_NETWORK } from './network';
+import { CELLS_PER_BULLET, type Cell } from './outlines';
 
-const RADIUS_PX = BULLET_AT_NETWORK / 2;
-const DISC_CELLS = Math.PI * (RADIUS_PX / CELL_PX) ** 2;
-/** How much of a disc must lie within the outline. */
-const LEAST_INSIDE = 0.8;
-/** How much the network's sense of a centre counts beside the outline. */
-const CENTRE_WEIGHT = 0.5;
-/** A single round hole scores under this, even when the stated bullet is a quarter too small. */
-const LEAST_SUPPORT = 0.1;
+export const T = {
+  floor: 0.1,
+  close: 0.28,
+  area: 0.25,
+  snap: 2,
+  inside: 0.35,
+  least: 0.15,
+  grow: 1,
+  starts: 4,
+};
+const ROUNDS = 8;
+/** Past this many bullets' worth of missing paper, the outline says nothing about where they went. */
+const LARGEST_AREA = 25;
 
-export interface FittedShot extends Point {
+/** Where the shots of one opening lie, and the network's belief in the least likely of them. */
+export interface Arrangement {
+  shots: Point[];
   support: number;
 }
 
-/** The cells within a radius of a point, each with its share inside that circle. */
-function forDisc(
-  centre: Point,
-  radius: number,
-  visit: (column: number, row: number, share: number) => void,
-): void {
-  const first = (at: number): number => Math.floor((at - radius) / CELL_PX);
-  const last = (at: number): number => Math.floor((at + radius) / CELL_PX);
-  for (let row = first(centre.y); row <= last(centre.y); row++)
-    for (let column = first(centre.x); column <= last(centre.x); column++) {
-      const away = Math.hypot((column + 0.5) * CELL_PX - centre.x, (row + 0.5) * CELL_PX - centre.y);
-      const share = Math.min(1, 0.5 + (radius - away) / CELL_PX);
-      if (share > 0) visit(column, row, share);
+/** Weighted k-means: each shot moves to the middle of the belief that is nearer to it than to any other. */
+function settle(cells: Cell[], start: Point[]): { shots: Point[]; scatter: number } {
+  let shots = start;
+  let scatter = 0;
+  for (let round = 0; round < ROUNDS; round++) {
+    const sums = shots.map(({ x, y }) => ({ x, y, sumX: 0, sumY: 0, weight: 0 }));
+    scatter = 0;
+    for (const cell of cells) {
+      let nearest = sums[0] as (typeof sums)[number];
+      let least = Infinity;
+      for (const sum of sums) {
+        const squared = (sum.x - cell.x) ** 2 + (sum.y - cell.y) ** 2;
+        if (squared < least) {
+          least = squared;
+          nearest = sum;
+        }
+      }
+      const weight = cell.centre - T.floor;
+      nearest.sumX += weight * cell.x;
+      nearest.sumY += weight * cell.y;
+      nearest.weight += weight;
+      scatter += weight * least;
     }
+    shots = sums.map(({ x, y, sumX, sumY, weight }) =>
+      weight ? { x: sumX / weight, y: sumY / weight } : { x, y },
+    );
+  }
+  return { shots, scatter };
+}
+
+/** The likeliest few places, apart from each other, that the known shots leave unexplained. */
+function startsFor(cells: Cell[], known: Point[]): Point[] {
+  const starts: Point[] = [];
+  const promise = (cell: Cell): number =>
+    cell.centre * Math.min(BULLET_AT_NETWORK, ...known.map((shot) => distance(shot, cell)));
+  for (const { cell } of cells
+    .map((cell) => ({ cell, merit: promise(cell) }))
+    .sort((a, b) => b.merit - a.merit))
+    if (starts.length < T.starts && starts.every((start) => distance(start, cell) > BULLET_AT_NETWORK / 4))
+      starts.push(cell);
+  return starts;
+}
+
+/** Whether most of a bullet-sized disc at this point lies within the outline. */
+function discFits(map: AnswerMap, { x, y }: Point): boolean {
+  const radius = 0.35 * BULLET_AT_NETWORK;
+  let cover = 0;
+  for (let eighth = 0; eighth < 8; eighth++) {
+    const angle = (eighth * Math.PI) / 4;
+    cover += answerAt(map, { x: x + radius * Math.cos(angle), y: y + radius * Math.sin(angle) }, COVER) / 8;
+  }
+  return cover >= T.inside;
 }
 
 /**
- * The best place for one more bullet-sized disc within a bullet's width of a known shot: inside the outline, and
- * covering a part of it that the known shots leave unexplained. Null when the outline supports none.
+ * Lays one more bullet-sized disc into an opening, moving the known ones to make room and keeping their order.
+ * Null when the outline is too small for it, or the discs would stick out or sit on each other.
  */
-export function fitShotBeside(map: AnswerMap, shot: Point, known: Point[]): FittedShot | null {
-  const neighbours = known.filter((other) => distance(other, shot) < 2 * BULLET_AT_NETWORK);
-  const explained = new Map<number, number>();
-  for (const other of neighbours)
-    forDisc(other, RADIUS_PX, (column, row, share) => {
-      const cell = row * map.columns + column;
-      explained.set(cell, Math.max(share, explained.get(cell) ?? 0));
-    });
-
-  let best: FittedShot | null = null;
-  forDisc(shot, BULLET_AT_NETWORK, (column, row) => {
-    if (cellAt(map, column, row, COVER) < LEAST_INSIDE) return;
-    const centre = middleOf(column, row);
-    if (neighbours.some((other) => distance(other, centre) < CLOSEST_SHOTS_PX)) return;
-    let inside = 0;
-    let gained = 0;
-    forDisc(centre, RADIUS_PX, (across, down, share) => {
-      const cover = cellAt(map, across, down, COVER);
-      inside += share * cover;
-      gained += Math.max(0, share - (explained.get(down * map.columns + across) ?? 0)) * (2 * cover - 1);
-    });
-    const support = gained / DISC_CELLS + CENTRE_WEIGHT * answerAt(map, centre, CENTRE);
-    if (inside / DISC_CELLS >= LEAST_INSIDE && support > (best?.support ?? LEAST_SUPPORT))
-      best = { ...centre, support };
-  });
-  return best;
+export function fitOneMore(map: AnswerMap, outline: Cell[], known: Point[]): Arrangement | null {
+  const area = outline.length / CELLS_PER_BULLET;
+  if (area < 1 + T.area * known.length || area > LARGEST_AREA) return null;
+  const cells = outline.filter(({ centre }) => centre > T.floor);
+  const apart = (shots: Point[]): boolean =>
+    shots.every((a, index) =>
+      shots.slice(0, index).every((b) => distance(a, b) >= T.close * BULLET_AT_NETWORK),
+    );
+  const [best] = startsFor(cells, known)
+    .map((start) => settle(cells, [...known, start]))
+    .filter(({ shots }) => apart(shots) && shots.every((shot) => discFits(map, shot)))
+    .sort((a, b) => a.scatter - b.scatter);
+  if (!best) return null;
+  const support = Math.min(...best.shots.map((shot) => answerAt(map, shot, CENTRE)));
+  return support >= T.least ? { shots: best.shots, support } : null;
 }

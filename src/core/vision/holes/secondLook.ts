@@ -15,15 +15,12 @@ const MOST_SPOTS = 12;
 const SURE_PEAK = 0.72;
 const EVEN_PEAK = 0.45;
 
-/**
- * Turned, mirrored and resized, so that the network's errors differ from view to view and average out.
- * None is enlarged, which could cost a finer decode of the photo.
- */
+/** Turned and mirrored, so that the network's errors differ from view to view and average out. */
 const VIEWS: Matrix[] = [
-  chain(rotation(2.4), scaling(0.9)),
-  chain(rotation(0.8), scaling(-0.95, 0.95)),
+  rotation(2.4),
+  chain(rotation(0.8), scaling(-1, 1)),
   chain(rotation(4.3), scaling(-1, 1)),
-  chain(rotation(5.2), scaling(1)),
+  rotation(5.2),
 ];
 const SPOTS_PER_TILE = CROPS_ACROSS ** 2 / VIEWS.length;
 
