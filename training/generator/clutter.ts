@@ -22,7 +22,7 @@ const largeType: Distractor = (brush, { ink }) => {
 };
 
 const logo: Distractor = (brush, { ink, paper }) => {
-  const size = brush.random.scale(0.8, 6);
+  const size = brush.random.scale(1.35, 6);
   drawLogo(brush, ORIGIN, size, css(ink));
   if (size > 2.5) drawLogo(brush, brush.random.point(size / 6), size / 2, css(paper));
 };
@@ -35,7 +35,7 @@ const handwriting: Distractor = (brush) => {
   else drawHandwriting(brush, size, size * random.scale(0.03, 0.2), style);
 };
 
-const bull: Distractor = (brush, palette) => drawBull(brush, ORIGIN, brush.random.scale(0.45, 3), palette);
+const bull: Distractor = (brush, palette) => drawBull(brush, ORIGIN, brush.random.scale(0.6, 3), palette);
 
 // A perfect disc of a bullet's size is too like a clean hole to teach either way, unless it is coloured.
 const dots: Distractor = (brush, { ink }) => {
@@ -70,7 +70,7 @@ const dashes: Distractor = (brush, { ink }) => {
 const circle: Distractor = (brush, { ink }) => {
   const { random } = brush;
   const radius = random.scale(0.25, 1.1);
-  ring(brush, ORIGIN, radius, random.scale(0.03, 0.16), css(ink));
+  ring(brush, ORIGIN, radius, random.scale(0.03, 0.12), css(ink));
   if (random.chance(0.5)) write(brush, anyWords(random, 1), ORIGIN, radius * 1.4, anyFont(random), css(ink));
 };
 

@@ -77,11 +77,13 @@ export function holeStyle(random: Random, kind: HoleKind, paper: Colour): HoleSt
       return {
         ...torn,
         opening: random.between(0.82, 1.05),
-        lobes: random.between(0.015, 0.1),
-        jag: random.between(0.025, 0.09),
+        lobes: random.scale(0.01, 0.16),
+        jag: random.scale(0.015, 0.09),
         wipe: { ...wipe, strength: wipe.strength * 0.7 },
-        cracks: { ...cracks, count: random.pick([0, 1, 2, 9]), reach: random.between(0.52, 0.75) },
-        petals: random.between(0, 0.12),
+        cracks: { ...cracks, count: random.pick([0, 0, 0, 1, 2, 9]), reach: random.between(0.52, 0.75) },
+        petals: random.pick([0, random.between(0, 0.12)]),
+        // A scanner lights a hole evenly.
+        ...(random.chance(0.35) && { backerHole: 0, shadow: { ...torn.shadow, strength: 0 } }),
       };
     case 'wiped':
       return {
@@ -90,23 +92,23 @@ export function holeStyle(random: Random, kind: HoleKind, paper: Colour): HoleSt
         lobes: random.between(0.04, 0.35),
         jag: random.between(0.04, 0.25),
         // On a scanner the lid shows through as white as the paper.
-        ...(random.chance(0.15) && { backer: paper, backerHole: 0, shadow: { ...torn.shadow, strength: 0 } }),
-        wipe: { ...wipe, colour: grey(random, 10, 105), strength: random.between(0.5, 1) },
-        cracks: { ...cracks, count: random.between(0, 12), reach: random.between(0.45, 0.8) },
-        petals: random.between(0, 0.2),
+        ...(random.chance(0.22) && { backer: paper, backerHole: 0, shadow: { ...torn.shadow, strength: 0 } }),
+        wipe: { ...wipe, colour: grey(random, 10, 105), strength: random.between(0.5, 1.3) },
+        cracks: { ...cracks, count: random.between(0, 12), reach: random.between(0.38, 0.8) },
+        petals: random.pick([0, random.between(0, 0.2)]),
       };
     case 'closed':
       return {
         ...torn,
-        opening: random.between(0.12, 0.55),
+        opening: random.between(0.05, 0.55),
         backer: random.chance(0.6) ? grey(random, 10, 70) : torn.backer,
-        wipe: { ...wipe, strength: random.between(0.15, 0.55) },
+        wipe: { ...wipe, strength: random.between(0.02, 0.5) },
         rim: random.between(0.25, 0.9),
         cracks: {
           ...cracks,
           count: random.between(5, 11),
-          reach: random.between(0.55, 1.2),
-          width: random.scale(0.03, 0.07),
+          reach: random.between(0.55, 1.4),
+          width: random.scale(0.03, 0.1),
           strength: random.between(0.2, 0.8),
         },
         petals: random.between(0.02, 0.14),
@@ -125,7 +127,7 @@ export function holeStyle(random: Random, kind: HoleKind, paper: Colour): HoleSt
 
 export const anyHoleKind = (random: Random, onDarkPrint: boolean): HoleKind =>
   random.weighted<HoleKind>([
-    [22, 'clean'],
+    [26, 'clean'],
     [onDarkPrint ? 12 : 32, 'wiped'],
     [32, 'torn'],
     [onDarkPrint ? 26 : 8, 'closed'],

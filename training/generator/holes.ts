@@ -78,8 +78,11 @@ function drawFibres(brush: Brush, { centre, radius, outline, cracks }: Tear, sty
   const { random } = brush;
   const { width, strength, darkness } = style.cracks;
   const sooty = mix(style.core, style.wipe.colour, style.wipe.strength * 0.55);
+  // Flaps that have closed again meet along crooked lines, rather than at one point.
+  const crooked = Math.max(0, 0.3 - radius);
   for (const { angle, reach } of cracks) {
-    const path = wander(random, polar(centre, angle, radius * 0.8), angle, reach - radius * 0.8, 0.28);
+    const root = polar(polar(centre, angle, radius * 0.8), random.angle(), crooked * random.between(0, 1.3));
+    const path = wander(random, root, angle, reach - radius * 0.8, 0.28);
     const beside = path.map((point) => polar(point, style.shadow.angle, width * 0.8));
     line(brush, beside, width * 0.8, css(BLACK, darkness * random.between(0.3, 1.2)));
     line(brush, path, width * random.between(0.6, 1.3), css(sooty, strength * random.between(0.4, 1.1)));

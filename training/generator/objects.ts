@@ -106,7 +106,7 @@ export function drawMechanism(brush: Brush, shade: () => Colour): void {
   random.times(3, 14, (layer) =>
     placed(brush, random.point(spread), random.chance(0.7) ? 0 : random.angle(), () => {
       const largest = 5 / (1 + layer * 0.4);
-      if (random.chance(0.25)) return drawLogo(brush, ORIGIN, random.scale(1.2, 1.5 + largest), css(shade()));
+      if (random.chance(0.25)) return drawLogo(brush, ORIGIN, random.scale(1.5, 1.8 + largest), css(shade()));
       const [width, height] = [random.scale(0.15, largest), random.scale(0.3, largest)];
       ctx.beginPath();
       ctx.roundRect(-width / 2, -height / 2, width, height, Math.min(width, height) * random.between(0, 0.3));

@@ -6,7 +6,7 @@ export const REPORTED_FROM = 0.5;
 export const PLAUSIBLE_FROM = 0.12;
 
 // A logistic fit of "is a real hole" to the height of the network's peak.
-const EVEN_ODDS_PEAK = 0.53;
-const STEEPNESS = 14;
+const EVEN_ODDS_PEAK = 0.43;
+const STEEPNESS = 16;
 
 export const confidenceOf = (peak: number): number => 1 / (1 + Math.exp(STEEPNESS * (EVEN_ODDS_PEAK - peak)));
