@@ -3,7 +3,7 @@ import { button, field, openTab, tap } from './test';
 
 /** A figure or a row of the top screen, by its label. */
 export const labelled = (page: Page, label: string): Locator =>
-  page.getByTestId(label).filter({ visible: true });
+  page.getByTestId(label).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
 
 export const choose = (page: Page, name: string | RegExp): Promise<void> =>
   page.getByRole('radio', { name }).click();
