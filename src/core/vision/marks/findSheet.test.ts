@@ -45,6 +45,12 @@ test.each([
   expect(worstError(NAME, reading, move)).toBeLessThan(0.02);
 });
 
+test('a photo cropped close to the squares still calibrates', async () => {
+  const whole = await scan(describeSheet('app_5spot', 'a4'), 100);
+  const cropped = await sharp(whole).extract({ left: 215, top: 365, width: 770, height: 870 }).toBuffer();
+  expect(await read(cropped)).toMatchObject({ status: 'found', format: 'app_5spot', printScale: null });
+});
+
 test('without its code, a sheet is still set upright by its ruler', async () => {
   const name = 'code-covered.jpg';
   const reading = await read(await altered((image) => image.rotate(180), name));

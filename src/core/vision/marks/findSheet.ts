@@ -21,7 +21,7 @@ interface Search {
 /** The second look costs more, and is only for a sheet that is small in the photo. */
 const SEARCHES: Search[] = [
   { longSide: 500, smallest: 6, largest: 45, uncodedTries: 4 },
-  { longSide: 1000, smallest: 5, largest: 12, uncodedTries: 0 },
+  { longSide: 1000, smallest: 5.2, largest: 9, uncodedTries: 0 },
 ];
 /** Bounds the time spent on a cluttered photo that holds no sheet. */
 const MOST_FAILED_FITS = 6;

@@ -56,6 +56,10 @@ test.each([
     'our aim between dots',
     [...noCode, ...SQUARE_CENTRES.flatMap((centre) => [erased(centre), disc(centre, 0.27)])],
   ],
+  [
+    'our aim and squares, with neither code nor ruler',
+    [...noCode, box({ x: 0, y: 4.9 }, 8, 0.7, INKS.paper)],
+  ],
   ['a layout with a code that this release does not know', [...noCode, ...otherCode]],
   ['our sheet with two squares side by side', [...ours, ...SQUARE_CENTRES.slice(2).map(erased)]],
   ['our sheet with two opposite squares', [...ours, erased(SQUARE_CENTRES[0]), erased(SQUARE_CENTRES[2])]],

@@ -17,11 +17,15 @@ export const GREEN = 1;
 /** Added to both sides of a brightness ratio, so that noise in deep shadow does not look like contrast. */
 export const NOISE_FLOOR = 8;
 
-/** The whole photo, no longer than a number of pixels. */
+/** White round an overview, so that a square at the very edge of a photo still has light all round it. */
+const OVERVIEW_BORDER = 12;
+
+/** The whole photo, shrunk to be no longer than a number of pixels. */
 export async function overviewOf(photo: Photo, longSide: number): Promise<Picture> {
   const scale = Math.min(1, longSide / Math.max(photo.width, photo.height));
-  const size = { width: Math.ceil(photo.width * scale), height: Math.ceil(photo.height * scale) };
-  const photoToRaster = scaling(size.width / photo.width, size.height / photo.height);
+  const bordered = (length: number): number => Math.ceil(length * scale) + 2 * OVERVIEW_BORDER;
+  const photoToRaster = chain(scaling(scale), translation(OVERVIEW_BORDER, OVERVIEW_BORDER));
+  const size = { width: bordered(photo.width), height: bordered(photo.height) };
   return { raster: await photo.render(photoToRaster, size), photoToRaster };
 }
 

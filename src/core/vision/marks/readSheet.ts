@@ -6,13 +6,13 @@ import { sheetFormatSchema, type SheetReading } from '@/types/sheet.types';
 import type { Photo } from '@/types/vision.types';
 import { fitEdges } from './fitEdges';
 import type { SquareFit } from './fitSquares';
-import { guessUp } from './guessUp';
 import { findPaperEdges, PAPER_REACH } from './paperEdges';
 import { photoFault } from './photoFault';
 import { closeUpOf, samplerOf, type Picture } from './picture';
 import { readCode, type CodeReading } from './readCode';
 import { traceAims } from './traceAims';
 import type { Edge } from './traceEdges';
+import { upByRuler } from './upByRuler';
 
 /** Enough for the code's bars to be six pixels high. */
 const SHEET_VIEW_PX_PER_INCH = 48;
@@ -55,12 +55,14 @@ export async function readSheet(photo: Photo, squares: SquareFit): Promise<Sheet
   const cause = photoFault(squares);
   if (cause) return { status: 'poor-photo', cause };
 
+  const flip = code.kind === 'read' ? code.flip : upByRuler(photo, sample, sheetToPhoto);
+  if (!flip) return null;
+
   const inks = [
     { edges: squares.edges, weight: 1 },
     { edges: aims, weight: AIM_WEIGHT },
   ];
   const fitted = (aims.length > 0 && fitEdges(sheetToPhoto, inks)?.sheetToPhoto) || sheetToPhoto;
-  const flip = code.kind === 'read' ? code.flip : guessUp(sample, sheetToPhoto);
   const upright = scaling(flip.x, flip.y);
   const photoToSheet = chain(invert(fitted), upright, INCHES_TO_SHEET_PX);
 

@@ -1,7 +1,7 @@
 import { project } from '@/core/geometry/transform';
 import { CHECK_RULER_IN, CHECK_RULER_Y } from '@/core/sheets/layout';
-import type { Matrix } from '@/types/geometry.types';
-import { NOISE_FLOOR, type Sampler } from './picture';
+import type { Matrix, Size } from '@/types/geometry.types';
+import { isInPhoto, NOISE_FLOOR, type Sampler } from './picture';
 import { median } from './quantile';
 import type { Flip } from './readCode';
 
@@ -21,10 +21,19 @@ function rulerDarkness(sample: Sampler, y: number): number {
   );
 }
 
-/** Without the code, down is the end with the check ruler or, failing that, the lower end in the photo. */
-export function guessUp(sample: Sampler, sheetToPhoto: Matrix): Flip {
+/**
+ * Without the code, down is the end with the check ruler or, if that may be out of frame, the lower end in the
+ * photo. Null when both ends show and neither has a ruler, as on another maker's sheet.
+ */
+export function upByRuler(photo: Size, sample: Sampler, sheetToPhoto: Matrix): Flip | null {
+  const upIf = (lead: number): Flip => (lead < 0 ? { x: -1, y: -1 } : { x: 1, y: 1 });
   const lead = rulerDarkness(sample, CHECK_RULER_Y) - rulerDarkness(sample, -CHECK_RULER_Y);
-  const drop = project(sheetToPhoto, { x: 0, y: 1 }).y - project(sheetToPhoto, { x: 0, y: -1 }).y;
-  const sign = (Math.abs(lead) > CLEAR_LEAD ? lead : drop) < 0 ? -1 : 1;
-  return { x: sign, y: sign };
+  if (Math.abs(lead) > CLEAR_LEAD) return upIf(lead);
+
+  const [top, bottom] = [
+    { x: 0, y: -CHECK_RULER_Y - BESIDE },
+    { x: 0, y: CHECK_RULER_Y + BESIDE },
+  ];
+  if (isInPhoto(photo, sheetToPhoto, top) && isInPhoto(photo, sheetToPhoto, bottom)) return null;
+  return upIf(project(sheetToPhoto, bottom).y - project(sheetToPhoto, top).y);
 }
