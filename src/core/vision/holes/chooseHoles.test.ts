@@ -15,9 +15,8 @@ function outlineOf(shots, radius = 8) {
   return map;
 }
 
-const anywhere = () => true;
 const peaksOf = (...heights) => heights.map((height, index) => ({ x: 20 + 35 * index, y: 50, height }));
-const choose = (peaks, shotsFired) => chooseHoles(peaks, outlineOf(peaks), anywhere, shotsFired);
+const choose = (peaks, shotsFired) => chooseHoles(peaks, outlineOf(peaks), shotsFired);
 
 test('the count drops a doubtful hole but never a confident one', () => {
   const peaks = peaksOf(0.9, 0.85, 0.48);
@@ -36,15 +35,15 @@ test('a lobe that no peak explains gets one estimated shot, and only when shots 
   const seen = [{ x: 50, y: 50, height: 0.9 }];
   const lobe = { x: 59, y: 53 };
   const map = outlineOf([...seen, lobe]);
-  const [, fitted, ...rest] = chooseHoles(seen, map, anywhere, 5);
+  const [, fitted, ...rest] = chooseHoles(seen, map, 5);
   expect(distance(fitted, lobe)).toBeLessThan(2);
   expect(fitted.estimated).toBe(true);
   expect(fitted.confidence).toBeLessThan(DOUBTFUL_BELOW);
   expect(rest).toEqual([]);
-  expect(chooseHoles(seen, map, anywhere)).toHaveLength(1);
+  expect(chooseHoles(seen, map)).toHaveLength(1);
 });
 
 test('a round hole is one shot, even when it is a quarter wider than the bullet', () => {
   const seen = [{ x: 50, y: 50, height: 0.9 }];
-  expect(chooseHoles(seen, outlineOf(seen, 10), anywhere, 5)).toHaveLength(1);
+  expect(chooseHoles(seen, outlineOf(seen, 10), 5)).toHaveLength(1);
 });

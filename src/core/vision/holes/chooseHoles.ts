@@ -4,7 +4,11 @@ import type { AnswerMap } from './answerMap';
 import { confidenceOf, DOUBTFUL_BELOW, PLAUSIBLE_FROM, REPORTED_FROM } from './confidence';
 import { outlinesAround, type Cell } from './outlines';
 import type { Peak } from './peaks';
-import { fitOneMore, T } from './raggedHole';
+import { fitOneMore } from './raggedHole';
+
+const AGREE_PX = 1.5;
+
+const isLikely = ({ confidence }: FoundHole): boolean => confidence >= REPORTED_FROM;
 
 /** The holes taken so far from one opening in the paper. */
 interface Opening {
@@ -20,18 +24,20 @@ interface Offer {
 }
 
 function offerOf(map: AnswerMap, { cells, peaks, holes }: Opening): Offer | null {
-  const [highest] = peaks;
-  const fit = fitOneMore(map, cells, holes);
-  if (!fit) {
-    const plausible = !holes.length && highest && highest.confidence >= PLAUSIBLE_FROM;
-    return plausible ? { holes: [highest], confidence: highest.confidence } : null;
+  if (!holes.length) {
+    const [highest] = peaks;
+    return highest && highest.confidence >= PLAUSIBLE_FROM
+      ? { holes: [highest], confidence: highest.confidence }
+      : null;
   }
+  const fit = fitOneMore(map, cells, holes);
+  if (!fit) return null;
   const confidence = Math.min(REPORTED_FROM, fit.support);
   return {
     confidence,
     holes: fit.shots.map((shot, index) => {
       // A peak is more exact than the fit wherever the two agree.
-      const { x, y } = peaks.find((peak) => distance(peak, shot) < T.snap) ?? shot;
+      const { x, y } = peaks.find((peak) => distance(peak, shot) < AGREE_PX) ?? shot;
       return { ...(holes[index] ?? { confidence, estimated: true }), x, y };
     }),
   };
@@ -51,8 +57,6 @@ function makeUpCount(candidates: FoundHole[], map: AnswerMap, missing: number): 
   }
   return openings.flatMap(({ holes }) => holes).sort((a, b) => b.confidence - a.confidence);
 }
-
-const isLikely = ({ confidence }: FoundHole): boolean => confidence >= REPORTED_FROM;
 
 /**
  * Turns peaks, highest first, into holes. A shot count settles the doubtful ones, but a confident hole is

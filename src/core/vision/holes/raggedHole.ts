@@ -4,16 +4,15 @@ import { answerAt, CENTRE, COVER, type AnswerMap } from './answerMap';
 import { BULLET_AT_NETWORK } from './network';
 import { CELLS_PER_BULLET, type Cell } from './outlines';
 
-export const T = {
-  floor: 0.1,
-  close: 0.28,
-  area: 0.25,
-  snap: 2,
-  inside: 0.35,
-  least: 0.15,
-  grow: 1,
-  starts: 4,
-};
+/** The network's belief in a centre counts only above this. */
+const NOISE = 0.05;
+/** A fitted shot needs at least this much of that belief. */
+const LEAST_SUPPORT = 0.15;
+const CLOSEST_PX = 0.3 * BULLET_AT_NETWORK;
+/** Each further shot must have widened the opening by this share of a bullet. */
+const LEAST_AREA_PER_SHOT = 0.3;
+const LEAST_COVER = 0.35;
+const STARTS = 4;
 const ROUNDS = 8;
 /** Past this many bullets' worth of missing paper, the outline says nothing about where they went. */
 const LARGEST_AREA = 25;
@@ -41,7 +40,7 @@ function settle(cells: Cell[], start: Point[]): { shots: Point[]; scatter: numbe
           nearest = sum;
         }
       }
-      const weight = cell.centre - T.floor;
+      const weight = cell.centre - NOISE;
       nearest.sumX += weight * cell.x;
       nearest.sumY += weight * cell.y;
       nearest.weight += weight;
@@ -62,12 +61,12 @@ function startsFor(cells: Cell[], known: Point[]): Point[] {
   for (const { cell } of cells
     .map((cell) => ({ cell, merit: promise(cell) }))
     .sort((a, b) => b.merit - a.merit))
-    if (starts.length < T.starts && starts.every((start) => distance(start, cell) > BULLET_AT_NETWORK / 4))
+    if (starts.length < STARTS && starts.every((start) => distance(start, cell) > BULLET_AT_NETWORK / 4))
       starts.push(cell);
   return starts;
 }
 
-/** Whether most of a bullet-sized disc at this point lies within the outline. */
+/** Whether the outline has room for a bullet-sized disc at this point. */
 function discFits(map: AnswerMap, { x, y }: Point): boolean {
   const radius = 0.35 * BULLET_AT_NETWORK;
   let cover = 0;
@@ -75,7 +74,7 @@ function discFits(map: AnswerMap, { x, y }: Point): boolean {
     const angle = (eighth * Math.PI) / 4;
     cover += answerAt(map, { x: x + radius * Math.cos(angle), y: y + radius * Math.sin(angle) }, COVER) / 8;
   }
-  return cover >= T.inside;
+  return cover >= LEAST_COVER;
 }
 
 /**
@@ -84,17 +83,15 @@ function discFits(map: AnswerMap, { x, y }: Point): boolean {
  */
 export function fitOneMore(map: AnswerMap, outline: Cell[], known: Point[]): Arrangement | null {
   const area = outline.length / CELLS_PER_BULLET;
-  if (area < 1 + T.area * known.length || area > LARGEST_AREA) return null;
-  const cells = outline.filter(({ centre }) => centre > T.floor);
+  if (area < 1 + LEAST_AREA_PER_SHOT * known.length || area > LARGEST_AREA) return null;
+  const cells = outline.filter(({ centre }) => centre > NOISE);
   const apart = (shots: Point[]): boolean =>
-    shots.every((a, index) =>
-      shots.slice(0, index).every((b) => distance(a, b) >= T.close * BULLET_AT_NETWORK),
-    );
+    shots.every((a, index) => shots.slice(0, index).every((b) => distance(a, b) >= CLOSEST_PX));
   const [best] = startsFor(cells, known)
     .map((start) => settle(cells, [...known, start]))
     .filter(({ shots }) => apart(shots) && shots.every((shot) => discFits(map, shot)))
     .sort((a, b) => a.scatter - b.scatter);
   if (!best) return null;
   const support = Math.min(...best.shots.map((shot) => answerAt(map, shot, CENTRE)));
-  return support >= T.least ? { shots: best.shots, support } : null;
+  return support >= LEAST_SUPPORT ? { shots: best.shots, support } : null;
 }
