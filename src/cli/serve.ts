@@ -20,20 +20,20 @@ const listIn = (text = ''): string[] => text.split(/[\s,]+/).filter(Boolean);
 
 async function serve({ port, host, data }: Options): Promise<void> {
   const { startBackend } = await import('@/server/start');
-  const { DATABASE_URL, TRUSTED_PROXIES, ALLOWED_ORIGINS } = process.env;
+  const databaseUrl = process.env.DATABASE_URL;
   const dataDir = resolve(data);
   const server = await startBackend({
     port,
     host,
     dataDir,
     webDir: join(packageRoot, 'dist/web'),
-    databaseUrl: DATABASE_URL,
-    trustedProxies: listIn(TRUSTED_PROXIES),
-    allowedOrigins: listIn(ALLOWED_ORIGINS),
+    databaseUrl,
+    trustedProxies: listIn(process.env.TRUSTED_PROXIES),
+    allowedOrigins: listIn(process.env.ALLOWED_ORIGINS),
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
   console.log(`${APP_NAME} is at ${server.url}`);
-  console.log(`${DATABASE_URL ? 'Photos are' : 'Accounts and photos are'} kept in ${dataDir}`);
+  console.log(`${databaseUrl ? 'Photos are' : 'Accounts and photos are'} kept in ${dataDir}`);
 }
 
 export const serveCommand = new Command('serve')

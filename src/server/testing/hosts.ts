@@ -7,7 +7,7 @@ import { spawnServer } from './spawnServer';
 import type { SpawnedServer } from './spawnServer';
 
 /** A PostgreSQL in which the tests may create databases. Those that need one are skipped without it. */
-export const { TEST_DATABASE_URL } = process.env;
+export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 async function onPostgres(url: string, statement: string) {
   const client = new Client(url);
@@ -40,6 +40,13 @@ export async function newHost(kind: 'PGlite' | 'PostgreSQL') {
       const server = await spawnServer(dataDir, { DATABASE_URL: url, ...env });
       servers.push(server);
       return server;
+    },
+    /** Runs SQL on the database while no server does. */
+    async load(dump: string) {
+      if (url) return void (await onPostgres(url, dump));
+      const pglite = await openPglite(dataDir);
+      await pglite.exec(dump);
+      await pglite.close();
     },
     /** Stops the servers, and returns every row and photo path as text. */
     async contents() {

@@ -1,6 +1,12 @@
 const mockNative = { linked: true, connected: true, reports: [] as Error[] };
 
-jest.mock('react-native', () => ({ TurboModuleRegistry: { get: () => (mockNative.linked ? {} : null) } }));
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const actual = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
+  return {
+    ...actual,
+    get: (name) => (name === 'NativeRNFBTurboCrashlytics' ? mockNative.linked || null : actual.get(name)),
+  };
+});
 jest.mock('@react-native-community/netinfo', () => ({
   fetch: async () => ({ isConnected: mockNative.connected }),
 }));
