@@ -9,7 +9,7 @@ import type { ResultsFile } from './compareInput';
 
 type Files = readonly [ResultsFile, ResultsFile];
 
-export interface ComparisonJson {
+interface ComparisonJson {
   sides: { file: string; groups: number; shots: number; sigmaMoa?: number; sigmaMoaCi95?: Interval }[];
   ratio: number;
   ratioCi95: Interval;

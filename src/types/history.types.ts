@@ -1,6 +1,6 @@
 import type { Ammunition, Firearm } from './gear.types';
 import type { Sums } from './stats.types';
-import type { DistanceUnit, TargetFilter } from './target.types';
+import type { DistanceUnit } from './target.types';
 
 export type Condition = 'wind' | 'windDirection' | 'temperature' | 'humidity' | 'pressure' | 'light';
 
@@ -16,7 +16,12 @@ export interface Facets extends Bands {
 export type Facet = keyof Facets;
 
 /** A facet that is left out matches everything, and one that is null matches targets that lack it. */
-export type HistoryFilter = Partial<Facets> & Pick<TargetFilter, 'sessionId' | 'fromDay' | 'toDay'>;
+export interface HistoryFilter extends Partial<Facets> {
+  sessionId?: string;
+  /** Calendar days, both included. */
+  fromDay?: string;
+  toDay?: string;
+}
 
 /** The shots that a comparison is about. */
 export interface Scope {

@@ -117,12 +117,3 @@ export type Target = z.infer<typeof targetSchema>;
 
 /** A whole sheet being worked on. Saving turns it into one target for each group. */
 export type Worksheet = Target & { progress: Progress; photoId: string };
-
-export interface TargetFilter {
-  firearmId?: string;
-  ammoId?: string;
-  sessionId?: string;
-  /** Calendar days, both included. */
-  fromDay?: string;
-  toDay?: string;
-}

@@ -14,15 +14,16 @@ interface Props {
   reach: number;
   gridStep: number;
   ring?: number;
+  /** In 300ths of the plot's width. */
+  markRadius?: number;
 }
 
 /** Half the side of the drawing, which is scaled to its frame. */
 const HALF = 150;
-const MARK_RADIUS = 5;
 
 const cross = (at: number): string => `M${at} ${-HALF}V${HALF}M${-HALF} ${at}H${HALF}`;
 
-export function ShotPlot({ label, groups, reach, gridStep, ring }: Props): ReactElement {
+export function ShotPlot({ label, groups, reach, gridStep, ring, markRadius = 5 }: Props): ReactElement {
   const scale = HALF / reach;
   const lines = Math.floor(reach / gridStep);
   const grid = Array.from({ length: 2 * lines + 1 }, (_, index) => cross((index - lines) * gridStep * scale));
@@ -33,7 +34,7 @@ export function ShotPlot({ label, groups, reach, gridStep, ring }: Props): React
         <Path d={cross(0)} stroke={palette.aqua} vectorEffect="non-scaling-stroke" />
         {groups.map((shots, index) => {
           const { color, outline } = markOf(index);
-          const path = shots.map(({ x, y }) => outline(x * scale, -y * scale, MARK_RADIUS)).join('');
+          const path = shots.map(({ x, y }) => outline(x * scale, -y * scale, markRadius)).join('');
           return <Path key={index} d={path} fill={color} fillOpacity={0.85} stroke={palette.deepNavy} />;
         })}
         {!!ring && <Circle r={ring * scale} fill="none" stroke={palette.white} strokeWidth={3} />}

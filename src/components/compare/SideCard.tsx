@@ -23,6 +23,8 @@ interface Props {
   plotScale: { reach: number; gridStep: number };
 }
 
+const MANY_SHOTS = 40;
+
 export function SideCard({ side, comparison, plotScale }: Props): ReactElement {
   const { navigate } = useNavigation();
   const units = useUnits();
@@ -45,7 +47,13 @@ export function SideCard({ side, comparison, plotScale }: Props): ReactElement {
       </Row>
       <Row style={styles.summary}>
         <View style={styles.plot}>
-          <ShotPlot label="Pooled shots" groups={[shots]} ring={radius?.value} {...plotScale} />
+          <ShotPlot
+            label="Pooled shots"
+            groups={[shots]}
+            ring={radius?.value}
+            markRadius={shots.length > MANY_SHOTS ? 5 : 8}
+            {...plotScale}
+          />
         </View>
         <View style={styles.fill}>
           <Txt look="secondary" tone="muted">

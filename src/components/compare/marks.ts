@@ -1,6 +1,6 @@
 import { palette } from '@/theme/palette';
 
-export interface MarkStyle {
+interface MarkStyle {
   color: string;
   /** An SVG path around (x, y). */
   outline: (x: number, y: number, r: number) => string;

@@ -9,6 +9,16 @@ export const DIMENSIONS: Dimension[] = ['ammoId', 'firearmId', 'pair', 'distance
 export const dimensionTitle = (dimension: Dimension): string =>
   dimension === 'pair' ? 'Firearm and ammunition' : facetTitle(dimension);
 
+const SIDE_NOUNS: Partial<Record<Dimension, string>> = {
+  ammoId: 'loads',
+  firearmId: 'firearms',
+  pair: 'pairs',
+  distanceYd: 'distances',
+};
+
+export const sideNoun = (dimension: Dimension): string =>
+  SIDE_NOUNS[dimension] ?? `sessions that differ in ${dimensionTitle(dimension).toLowerCase()}`;
+
 /** What tells one side from another. */
 export const sideFacets = (dimension: Dimension): Facet[] =>
   dimension === 'pair' ? ['firearmId', 'ammoId'] : [dimension];

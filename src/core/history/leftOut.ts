@@ -2,7 +2,7 @@ import { plural } from '@/core/records/names';
 import type { Cell, Doubt } from '@/types/history.types';
 import { sumBy } from '@/utils/sumBy';
 
-export const DOUBTS: Record<Doubt, string> = {
+const DOUBTS: Record<Doubt, string> = {
   unplaced: 'with fewer holes than shots',
   unreviewed: 'not reviewed yet',
 };

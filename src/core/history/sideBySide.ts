@@ -40,7 +40,7 @@ const METRICS: [label: string, keyof TargetMetrics, Axis?][] = [
   ['Elevation', 'elevationIn', 'elevation'],
 ];
 
-export interface MetricRow {
+interface MetricRow {
   label: string;
   /** For each target, the figure in each unit. */
   columns: string[][];

@@ -1,7 +1,7 @@
 import { format, parseISO } from 'date-fns';
 import { dayAtTime } from './timeline';
 
-export interface TimeAxis {
+interface TimeAxis {
   domain: [number, number];
   ticks: number[];
   label: (time: number) => string;

@@ -3,7 +3,7 @@ import { moreShotsNeeded } from '@/core/stats/shotsNeeded';
 import type { Stratum } from '@/types/stats.types';
 import { groupBy } from '@/utils/groupBy';
 import { sumBy } from '@/utils/sumBy';
-import { conditionOf, dimensionTitle, matchedWords } from './dimensions';
+import { conditionOf, dimensionTitle, matchedWords, sideNoun } from './dimensions';
 import type { Dimension } from './dimensions';
 import { doubtedGroups, leftOutText } from './leftOut';
 import type { Omission } from './leftOut';
@@ -12,7 +12,7 @@ import type { Matchup } from './matchups';
 import { changeWords, percentOff } from './percent';
 import type { Side } from './sides';
 
-export interface Finding {
+interface Finding {
   outcome: 'winner' | 'close' | 'none';
   sentence: string;
 }
@@ -67,7 +67,8 @@ function winning(win: Matchup, contest: readonly Matchup[], duel: boolean): stri
 }
 
 function whyNone(rivals: readonly Side[], dimension: Dimension): string {
-  if (rivals.length < 2) return 'Nothing to compare yet: a verdict needs groups on two sides';
+  if (rivals.length < 2)
+    return `Nothing to compare yet: a verdict needs groups from two ${sideNoun(dimension)}`;
   return rivals.filter(({ usable }) => usable.size > 0).length < 2
     ? 'No verdict yet: two sides each need a reviewed group of two shots or more, all placed'
     : `No verdict: no two sides were shot with the same ${matchedWords(dimension, 'and')}`;

@@ -6,7 +6,7 @@ import { hasSpread } from './pool';
 import { logSigma } from './sigma';
 
 /** One session's shots at one distance. */
-export interface Outing extends Sums {
+interface Outing extends Sums {
   /** In any unit. */
   time: number;
   distanceYd: number;

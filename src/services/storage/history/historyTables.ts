@@ -4,7 +4,7 @@ import type { Target } from '@/types/target.types';
 
 type Circumstances = Pick<
   Target,
-  'id' | 'createdAt' | 'sessionId' | 'firearmId' | 'ammoId' | 'distanceYd' | 'distanceUnit'
+  'id' | 'sessionId' | 'firearmId' | 'ammoId' | 'distanceYd' | 'distanceUnit'
 >;
 
 /** One saved target's sums in MOA. A target with flyers has two rows, with and without them. */

@@ -12,11 +12,11 @@ import type { GroupSumsRow } from './historyTables';
 
 function toSumsRows(target: Target | null): GroupSumsRow[] {
   if (target?.status !== 'analyzed') return [];
-  const { id, createdAt, sessionId, firearmId, ammoId, distanceYd, distanceUnit } = target;
+  const { id, sessionId, firearmId, ammoId, distanceYd, distanceUnit } = target;
   const row = (flyers: GroupSumsRow['flyers']): GroupSumsRow => {
     const shots = countedShots(target, flyers !== 'without');
     return {
-      ...{ id, flyers, createdAt, sessionId, firearmId, ammoId, distanceYd, distanceUnit },
+      ...{ id, flyers, sessionId, firearmId, ammoId, distanceYd, distanceUnit },
       shotAt: shotAt(target),
       shotDay: dayOf(shotAt(target)),
       doubt: doubtAbout(target),

@@ -73,6 +73,6 @@ export async function readTimeline(db: Db, scope: Scope): Promise<Timeline> {
 
 /** The newest targets that have a size, whole. */
 export async function latestGroups(db: Db, scope: Scope, count: number): Promise<Target[]> {
-  const ids = sql`select t.id from ${groupsIn(scope)} and t.sizedGroups > 0 order by t.createdAt desc limit ${count}`;
+  const ids = sql`select t.id from ${groupsIn(scope)} and t.sizedGroups > 0 order by t.shotAt desc limit ${count}`;
   return selectTargets(db, (query) => query.where(sql<boolean>`liveTargets.id in (${ids})`));
 }

@@ -18,7 +18,7 @@ export interface ListedTarget {
   day: string;
 }
 
-export interface TargetPage {
+interface TargetPage {
   items: ListedTarget[];
   next: Cursor | null;
 }
