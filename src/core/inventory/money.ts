@@ -27,7 +27,7 @@ function formatOf(currency: string, decimals?: number): Intl.NumberFormat {
 const minorDecimals = new Map<string, number>();
 
 /** 2 for the dollar, 0 for the yen. */
-export function decimalsOf(currency: string): number {
+function decimalsOf(currency: string): number {
   let decimals = minorDecimals.get(currency);
   if (decimals === undefined) {
     decimals = isCode(currency) ? (formatOf(currency).resolvedOptions().maximumFractionDigits ?? 2) : 2;
