@@ -100,7 +100,7 @@ export async function saveTargetThroughFlow(
 export const figure = (page: Page, name: string): Locator =>
   page.getByTestId(name).or(page.getByRole('row', { name })).filter({ visible: true }).first();
 
-export const targetCards = (page: Page): Locator => page.getByTestId('target').filter({ visible: true });
+export const targetCards = (page: Page): Locator => page.getByTestId('target').and(page.getByRole('button'));
 
 export async function blankPhoto({ width, height }: Size): Promise<PickedFile> {
   const buffer = await sharp({ create: { width, height, channels: 3, background: 'white' } }).png().toBuffer();

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { Routes } from '@/types/navigation.types';
 import type { SheetStep } from '@/types/routes/analyze.types';
@@ -14,11 +14,12 @@ interface SheetSteps {
 
 export function useSheetSteps(sheetId: string): SheetSteps {
   const navigation = useNavigation<NativeStackNavigationProp<Routes>>();
-  function close(keepTop: boolean, next?: 'Camera'): void {
+  const ownKey = useRoute().key;
+  function close(keepThis: boolean, next?: 'Camera'): void {
     const state = navigation.getState();
     const kept = state.routes.filter(
-      ({ params }, index) =>
-        (keepTop && index === state.index) || !(params && 'sheetId' in params && params.sheetId === sheetId),
+      ({ key, params }) =>
+        (keepThis && key === ownKey) || !(params && 'sheetId' in params && params.sheetId === sheetId),
     );
     const routes = next ? [...kept, { key: `${next}-${sheetId}`, name: next }] : kept;
     navigation.reset({ ...state, routes, index: routes.length - 1 });
