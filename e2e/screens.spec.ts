@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { blankTask } from '@/core/records/blanks';
 import { makeHistory } from '@/core/records/testing/makeHistory';
-import { calibrateByHand, counter, pickPhoto, PLAIN_PHOTO, settled, sheetPhoto, targetCards } from './support/analyze';
+import {
+  calibrateByHand,
+  counter,
+  pickPhoto,
+  PLAIN_PHOTO,
+  settled,
+  sheetPhoto,
+  targetCards,
+} from './support/analyze';
 import { backToTabs, labelled, openGear } from './support/gear';
 import { expectSound } from './support/history';
 import { launch, launchWith } from './support/seed';
@@ -23,7 +31,9 @@ const SIZES = [
 
 /** A browser has no setting like a phone's for text alone, so this enlarges each piece of it. */
 function enlargeText(scale: number): void {
-  for (const text of document.querySelectorAll<HTMLElement>('[dir=auto]:not([aria-hidden], [data-large], [role=tab] *)')) {
+  for (const text of document.querySelectorAll<HTMLElement>(
+    '[dir=auto]:not([aria-hidden], [data-large], [role=tab] *)',
+  )) {
     text.style.fontSize = `${parseFloat(getComputedStyle(text).fontSize) * scale}px`;
     text.dataset.large = '';
   }
@@ -33,7 +43,10 @@ function longHistory() {
   const { records, firearms, ammunition } = makeHistory(150);
   firearms[0].name = 'Custom 6.5 Creedmoor on a trued action, second barrel';
   for (const ammo of ammunition) Object.assign(ammo, { quantityOnHand: 900, costPerBox: 34.99 });
-  return [...records, { ...blankTask(randomUUID(), firearms[0].id, '2020-01-01T00:00:00.000Z'), intervalRounds: 200 }];
+  return [
+    ...records,
+    { ...blankTask(randomUUID(), firearms[0].id, '2020-01-01T00:00:00.000Z'), intervalRounds: 200 },
+  ];
 }
 
 for (const { name: size, width, height, text } of SIZES) {
@@ -59,7 +72,12 @@ for (const { name: size, width, height, text } of SIZES) {
       }
       await openTab(page, 'More');
       await look('more', 'Delete all my data');
-      for (const [link, awaited] of [['Account', 'Password'], ['Sessions', /^No /], ['Print targets', 'Download PDF'], ['Help', 'Take the photo']] as const) {
+      for (const [link, awaited] of [
+        ['Account', 'Password'],
+        ['Sessions', /^No /],
+        ['Print targets', 'Download PDF'],
+        ['Help', 'Take the photo'],
+      ] as const) {
         await tap(page, new RegExp(`^${link}`));
         await look(link.toLowerCase().replace(' ', '-'), awaited);
         await tap(page, 'Back');
@@ -118,7 +136,7 @@ for (const { name: size, width, height, text } of SIZES) {
       await page.getByRole('checkbox', { checked: false }).first().click();
       await look('targets-selecting', /shots at/);
       await tap(page, 'Compare');
-      await look('compare', 'Include flyers');
+      await look('compare', 'Group centre');
       await backToTabs(page);
       await tap(page, 'Compare by');
       await look('compare-by', /tighter|Too close|verdict/);
@@ -130,7 +148,10 @@ for (const { name: size, width, height, text } of SIZES) {
       await look('gear-firearms', /due/i);
       await labelled(page, 'gear').filter({ hasText: 'Custom' }).click();
       await look('firearm', 'Mark done');
-      for (const [opener, name] of [['Edit', 'firearm-form'], ['Add task', 'task-form']] as const) {
+      for (const [opener, name] of [
+        ['Edit', 'firearm-form'],
+        ['Add task', 'task-form'],
+      ] as const) {
         await tap(page, opener);
         await look(name, /^Save$/);
         await tap(page, 'Back');
@@ -155,7 +176,10 @@ for (const { name: size, width, height, text } of SIZES) {
       await openTab(page, 'More');
       await tap(page, /^Sessions/);
       await look('sessions-full', /targets/);
-      await page.getByRole('button', { name: /\d targets/ }).first().click();
+      await page
+        .getByRole('button', { name: /\d targets/ })
+        .first()
+        .click();
       await look('session', /shots at/);
       await tap(page, 'Edit session');
       await look('session-form', /^Save$/);

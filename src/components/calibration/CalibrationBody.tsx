@@ -77,7 +77,7 @@ export function CalibrationBody({ sheet }: { sheet: Worksheet }): ReactElement {
         gripAt={controls.gripAt}
         overlay={
           <>
-            {sheet.progress.marks === 'not-found' && !sheet.calibrated && (
+            {step === 'scale' && sheet.progress.marks === 'not-found' && !sheet.calibrated && (
               <Pill tone="caution" text={MARKS_NOT_FOUND} />
             )}
             {!!materials.problem && <Pill tone="bad" text={materials.problem} />}

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   strip: { paddingHorizontal: space.m, paddingBottom: space.xs, backgroundColor: palette.navy },
   toolBar: { gap: 0, paddingLeft: space.xs },
-  footer: { maxHeight: '62%', flexShrink: 1, borderTopWidth: 2, borderColor: palette.navy },
+  footer: { maxHeight: '56%', flexShrink: 1, borderTopWidth: 2, borderColor: palette.navy },
   controls: { ...column, paddingTop: space.s, gap: space.s },
   mainAction: { ...column, paddingVertical: space.s },
 });

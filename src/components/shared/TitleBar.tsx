@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
     gap: space.xs,
-    paddingHorizontal: space.xs,
+    padding: space.xs,
   },
   tabBar: { paddingLeft: space.l },
   title: { flex: 1 },

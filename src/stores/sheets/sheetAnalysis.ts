@@ -10,6 +10,8 @@ import { describeError } from '@/utils/errors';
 import { changeSheet, openSheet, patchOpenSheet } from './openSheets';
 import { withSheetPhoto } from './sheetPhotos';
 
+/** A true-size print can measure a little under, and no printer shrinks a page this little. */
+const NEARLY_TRUE_SIZE = 0.99;
 const NOT_FOUND: SheetReading = { status: 'not-found' };
 
 export async function seekMarks(id: string): Promise<void> {
@@ -17,8 +19,9 @@ export async function seekMarks(id: string): Promise<void> {
   if (sheet?.progress.marks !== 'unsought') return;
   // A photo that cannot be read has no marks, and the next screen says why.
   const reading = await withSheetPhoto(sheet, findSheet).catch(() => NOT_FOUND);
-  if (reading.status === 'found' && reading.printScale !== null)
-    changeSettings({ printScale: reading.printScale });
+  if (reading.status === 'found' && reading.printScale !== null) {
+    changeSettings({ printScale: reading.printScale > NEARLY_TRUE_SIZE ? 1 : reading.printScale });
+  }
   const { printScale } = useSettings.getState();
   changeSheet(id, (now) =>
     now.progress.marks === 'unsought' ? withSheetReading(now, reading, printScale) : now,
