@@ -184,6 +184,14 @@ for (const kind of ['the stand-in', 'PGlite', 'PostgreSQL'] as const) {
       await refusedWith(410, backend.putPhoto(first.id, jpegOf(1)));
     });
 
+    test('an upload moves the history on, so that its loss can be noticed', async () => {
+      const { backend } = await account();
+      const target = makeTarget();
+      const { seen: since } = await backend.push([target]);
+      await backend.putPhoto(target.id, jpegOf(1));
+      expect((await backend.pull({ since })).records).toMatchObject([{ id: target.id }]);
+    });
+
     test('only a JPEG is a photo', async () => {
       const { backend } = await account();
       for (const text of [

@@ -2,6 +2,7 @@ import { CallError } from '@/core/sync/CallError';
 import { isJpeg } from '@/core/sync/isJpeg';
 import { changeAccount } from '../accounts/accounts';
 import type { Owner } from '../owner';
+import { takeStamps } from '../records/history';
 
 /** Which of these photos a live target uses. */
 async function inUse({ db, accountId }: Owner, photoIds: string[]): Promise<Set<string | null>> {
@@ -29,12 +30,35 @@ async function locate(owner: Owner, id: string): Promise<{ photoId: string; dele
   return { photoId: target?.photoId ?? id, deleted: target?.deleted ?? false };
 }
 
+/** Makes an upload part of the history, so that a device notices when a restored backup predates it. */
+async function restampTargets(owner: Owner, photoId: string, lastStamp: number): Promise<void> {
+  const { db, accountId } = owner;
+  const targets = await db
+    .selectFrom('records')
+    .select('id')
+    .where('accountId', '=', accountId)
+    .where('photoId', '=', photoId)
+    .where('deleted', '=', false)
+    .execute();
+  if (!targets.length) return;
+  let stamp = await takeStamps(owner, lastStamp, targets.length);
+  for (const { id } of targets) {
+    await db
+      .updateTable('records')
+      .set({ stamp: stamp++ })
+      .where('accountId', '=', accountId)
+      .where('id', '=', id)
+      .execute();
+  }
+}
+
 export async function putPhoto(owner: Owner, id: string, bytes: unknown): Promise<void> {
   if (!(bytes instanceof Uint8Array) || !isJpeg(bytes)) throw new CallError(415, 'A photo has to be a JPEG.');
-  await changeAccount(owner.db, owner.accountId, async (db) => {
+  await changeAccount(owner.db, owner.accountId, async (db, lastStamp) => {
     const { photoId, deleted } = await locate({ ...owner, db }, id);
     if (deleted) throw new CallError(410, 'The target has been deleted.');
     await owner.photos.write(photoId, bytes);
+    await restampTargets({ ...owner, db }, photoId, lastStamp);
   });
 }
 

@@ -107,6 +107,18 @@ test('a photo that fails holds up no other, and a refused one is shown', async (
   });
 });
 
+test('a photo is uploaded even if its target was overtaken before any reply came', async () => {
+  const { server, backend, devices } = await signedInDevices(1);
+  const [device] = devices;
+  const target = await device.shoot();
+  server.failWith = 500;
+  await expect(device.sync(backend)).rejects.toThrow();
+  server.failWith = undefined;
+  await backend.push([{ ...target, updatedAt: '2100-01-01T00:00:00.000Z' }]);
+  await device.sync(backend);
+  expect(await backend.getPhoto(target.id)).toEqual(jpegOf(1));
+});
+
 describe('with no account', () => {
   test('the first account to sign in gets what is there, and nothing that was deleted', async () => {
     const { backend, userId } = await signedInDevices(0);

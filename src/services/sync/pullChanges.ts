@@ -1,3 +1,4 @@
+import { photoOf } from '@/core/sync/links';
 import { compareVersions } from '@/core/sync/versions';
 import { storeRecords } from '@/services/storage/records';
 import { recordsById } from '@/services/storage/rows';
@@ -7,6 +8,7 @@ import { recordSchema } from '@/types/record.types';
 import type { AnyRecord } from '@/types/record.types';
 import { moveBookmark, readBookmark, readCursor } from './bookmark';
 import type { Device } from './device';
+import { queueUploads } from './uploadPhotos';
 
 /** The version to store, null when there is nothing to do, or undefined when this app cannot read it. */
 function incoming(pulled: WireRecord, local: AnyRecord | undefined): AnyRecord | null | undefined {
@@ -30,6 +32,12 @@ async function apply(trx: Db, { records, since }: PullReply): Promise<boolean> {
     else unreadable.delete(pulled.id);
   }
   if (changed.length) await storeRecords(trx, changed);
+  // An overtaken version is never pushed, so no reply will say whether the server has its photo.
+  const overtaken = changed.filter(({ id }) => (locals.get(id)?.syncState ?? 'synced') !== 'synced');
+  await queueUploads(
+    trx,
+    overtaken.flatMap((record) => photoOf(record) ?? []),
+  );
   await moveBookmark(trx, { since, unreadable: [...unreadable] });
   return changed.length > 0;
 }

@@ -10,6 +10,7 @@ import type { Db, RecordRow } from '@/services/storage/tables';
 import type { Backend, PushReply, WireRecord } from '@/types/api.types';
 import { moveBookmark, readCursor } from './bookmark';
 import type { Device } from './device';
+import { queueUploads } from './uploadPhotos';
 
 /** Gear goes before the targets that name it, and deletions last, so that no shared photo is let go early. */
 async function nextPage({ db, undoOffered }: Device): Promise<RecordRow[]> {
@@ -70,10 +71,10 @@ async function acknowledge(trx: Db, sent: WireRecord[], reply: PushReply): Promi
     new Map(refused.map(({ id }) => [id, reasons.get(id) ?? 'The server left it out.'])),
   );
   const taken = new Set(sent.filter(({ photoLocalUri }) => photoLocalUri).map(photoOf));
-  const uploads = reply.missingPhotos
-    .filter((photoId) => taken.has(photoId))
-    .map((photoId) => ({ photoId, failure: null }));
-  if (uploads.length) await trx.insertInto('photoUploads').orIgnore().values(uploads).execute();
+  await queueUploads(
+    trx,
+    reply.missingPhotos.filter((photoId) => taken.has(photoId)),
+  );
   await moveBookmark(trx, { seen: reply.seen });
 }
 

@@ -1,8 +1,14 @@
 import { sql } from 'kysely';
 import { failedWith, isRefusal } from '@/core/sync/CallError';
 import { ROWS_PER_STATEMENT } from '@/services/storage/rows';
+import type { Db } from '@/services/storage/tables';
 import type { Backend } from '@/types/api.types';
 import type { Device } from './device';
+
+export async function queueUploads(trx: Db, photoIds: string[]): Promise<void> {
+  const rows = photoIds.map((photoId) => ({ photoId, failure: null }));
+  if (rows.length) await trx.insertInto('photoUploads').orIgnore().values(rows).execute();
+}
 
 async function upload({ db }: Device, backend: Backend, photoId: string, jpeg: Uint8Array): Promise<void> {
   try {

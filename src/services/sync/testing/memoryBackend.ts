@@ -129,7 +129,13 @@ export class MemoryBackend {
         if (jpeg.length > MAX_UPLOAD_BYTES) refuse(413);
         if (!isJpeg(jpeg)) refuse(415);
         if (deleted) refuse(410);
-        caller().photos.set(photoId, new Uint8Array(jpeg));
+        const { photos, rows, stamps } = caller();
+        photos.set(photoId, new Uint8Array(jpeg));
+        for (const [key, row] of [...rows].filter(([, { record }]) => photoOf(record) === photoId)) {
+          rows.delete(key);
+          stamps.push(++this.lastStamp);
+          rows.set(key, { ...row, stamp: this.lastStamp });
+        }
       },
       getPhoto: async (id) => caller().photos.get(locate(caller(), id).photoId) ?? null,
       deleteAccount: async () => void this.accounts.splice(this.accounts.indexOf(caller()), 1),

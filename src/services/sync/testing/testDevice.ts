@@ -49,7 +49,7 @@ export async function testDevice(userId?: string) {
       (await device.all()).find((record) => record.id === id) as Found | undefined,
     async sync(backend: Backend) {
       await exchange(device, backend);
-      while (await uploadNextPhoto(device, backend));
+      while (await uploadNextPhoto(device, backend)) await exchange(device, backend);
     },
   };
   if (userId) await device.claim(userId);
