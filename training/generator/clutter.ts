@@ -21,6 +21,17 @@ const largeType: Distractor = (brush, { ink }) => {
   write(brush, text, ORIGIN, random.scale(0.8, 4), anyFont(random), css(ink), random.chance(0.25));
 };
 
+// The bowl of a scoring figure is easily taken for a wipe ring around an opening.
+const figures: Distractor = (brush, { ink }) => {
+  const { random } = brush;
+  const size = random.between(1.2, 3.4);
+  const font = anyFont(random);
+  brush.ctx.scale(random.between(0.75, 1.05), 1);
+  random.times(2, 4, (place) =>
+    write(brush, random.pick([...'0233356689']), { x: place * size * 1.3, y: 0 }, size, font, css(ink)),
+  );
+};
+
 const logo: Distractor = (brush, { ink, paper }) => {
   const size = brush.random.scale(1.35, 6);
   drawLogo(brush, ORIGIN, size, css(ink));
@@ -124,6 +135,7 @@ const dirt: Distractor = (brush, { paper }) => {
 const DISTRACTORS: [number, Distractor][] = [
   [14, smallPrint],
   [10, largeType],
+  [13, figures],
   [13, logo],
   [12, handwriting],
   [9, bull],
@@ -132,10 +144,10 @@ const DISTRACTORS: [number, Distractor][] = [
   [3, code],
   [4, staple],
   [5, pinHoles],
-  [3, fastener],
+  [5, fastener],
   [4, paster],
   [11, scrap],
-  [7, tool],
+  [9, tool],
   [5, dashes],
   [7, scuff],
   [7, dirt],

@@ -33,12 +33,21 @@ export const staple: Distractor = (brush) => {
   for (const x of [0, length]) disc(brush, { x, y: 0.06 }, random.between(0.04, 0.13), css(BLACK, 0.7));
 };
 
-/** A thumb tack, screw or filing hole: round, smooth and shaded on one side. */
+/** A thumb tack, knob or screw: smooth, and shaded on one side. */
 export const fastener: Distractor = (brush) => {
   const { random } = brush;
   const radius = random.between(0.3, 1.1);
-  glow(brush, { x: radius * 0.3, y: 0 }, radius * 1.3, css(BLACK, 0.8), css(BLACK, 0));
-  disc(brush, ORIGIN, radius, css(random.pick([bright(random), grey(random, 90, 220)])));
+  glow(brush, { x: radius * 0.3, y: 0 }, radius * 1.3, css(BLACK, random.between(0, 0.8)), css(BLACK, 0));
+  brush.ctx.beginPath();
+  brush.ctx.roundRect(
+    -radius,
+    -radius * 0.9,
+    2 * radius,
+    radius * random.between(1.2, 2),
+    radius * random.pick([0.2, 0.4, 1]),
+  );
+  brush.ctx.fillStyle = css(random.pick([bright(random), grey(random, 90, 220), grey(random, 150, 240)]));
+  brush.ctx.fill();
   glow(brush, { x: -radius * 0.3, y: 0 }, radius * 0.55, css(WHITE, random.between(0.4, 1)), css(WHITE, 0));
 };
 
