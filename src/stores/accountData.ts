@@ -1,5 +1,6 @@
 import { emptyStoreIn, FIRST_STORES, storeOf, withOpen } from '@/core/sync/storeChoice';
 import { readStoreList, writeStoreList } from '@/services/auth/storeList';
+import { removeSharedCopies } from '@/services/share/shareFile';
 import { connect } from '@/services/storage/connection';
 import { openDatabase } from '@/services/storage/database';
 import { openStore, store, transact } from '@/services/storage/store';
@@ -82,6 +83,7 @@ export async function openStoreOf(owner: StoreOwner): Promise<void> {
 }
 
 export async function wipeOpenStore(): Promise<void> {
+  removeSharedCopies();
   await wipeDevice(thisDevice());
   await noteOpen({ ...useAccount.getState().open, owner: null });
   forgetRecords();

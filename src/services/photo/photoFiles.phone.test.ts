@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { pickPhoto } from '@/services/camera/pickPhoto';
 import { releaseUri } from '@/services/files/appFiles';
 import { disk, File, Paths } from '@/services/files/testing/fakeFileSystem';
-import { shareFile } from '@/services/share/shareFile';
+import { removeSharedCopies, shareFile } from '@/services/share/shareFile';
 import { localPhotoUri, readPhoto, removePhoto, thumbnailUri, writePhoto } from './photoFiles';
 import { uprightJpeg } from './uprightJpeg';
 
@@ -70,7 +70,10 @@ test('removing a photo removes its thumbnail, and a missing photo has none', asy
 
 test("a picked photo brings its time, and only the picker's copy is ever deleted", async () => {
   const uri = 'file:///app/cache/ImagePicker/a.heic';
-  launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri, exif: { DateTimeOriginal: '2026:05:01 10:00:00' } }] });
+  launchImageLibraryAsync.mockResolvedValueOnce({
+    canceled: false,
+    assets: [{ uri, exif: { DateTimeOriginal: '2026:05:01 10:00:00' } }],
+  });
   expect(await pickPhoto()).toEqual({ uri, exifTime: '2026:05:01 10:00:00' });
   launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   expect(await pickPhoto()).toBeNull();
@@ -82,8 +85,13 @@ test("a picked photo brings its time, and only the picker's copy is ever deleted
   expect([...disk.keys()]).toEqual(['file:///library/a.heic']);
 });
 
-test('a file can be shared twice under one name', async () => {
-  for (const contents of ['first', 'second']) await shareFile({ name: 'targets.csv', mimeType: 'text/csv', contents });
-  expect(shareAsync).toHaveBeenLastCalledWith('file:///app/cache/targets.csv', { mimeType: 'text/csv' });
-  expect(disk.get('file:///app/cache/targets.csv')).toBe('second');
+test('a file can be shared twice under one name, and its copy removed', async () => {
+  for (const contents of ['first', 'second'])
+    await shareFile({ name: 'targets.csv', mimeType: 'text/csv', contents });
+  expect(shareAsync).toHaveBeenLastCalledWith('file:///app/cache/shared/targets.csv', {
+    mimeType: 'text/csv',
+  });
+  expect(disk.get('file:///app/cache/shared/targets.csv')).toBe('second');
+  removeSharedCopies();
+  expect(disk.has('file:///app/cache/shared/targets.csv')).toBe(false);
 });

@@ -9,3 +9,6 @@ export async function shareFile({ name, mimeType, contents }: SharedFile): Promi
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
 }
+
+/** A download leaves no copy with the app. */
+export function removeSharedCopies(): void {}

@@ -15,7 +15,9 @@ export class File {
   }
 
   create({ overwrite = false, intermediates = false } = {}): void {
-    const inOwnFolder = Object.values(Paths).some(({ uri }) => this.uri.startsWith(uri) && !this.uri.slice(uri.length).includes('/'));
+    const inOwnFolder = Object.values(Paths).some(
+      ({ uri }) => this.uri.startsWith(uri) && !this.uri.slice(uri.length).includes('/'),
+    );
     if (!inOwnFolder && !intermediates) throw new Error('The parent directory does not exist');
     if (this.exists && !overwrite) throw new Error('The file already exists');
     disk.set(this.uri, new Uint8Array());
@@ -39,5 +41,22 @@ export class File {
 
   delete(): void {
     if (!disk.delete(this.uri)) throw new Error('The file does not exist');
+  }
+}
+
+export class Directory {
+  uri: string;
+
+  constructor(parent: { uri: string }, name: string) {
+    this.uri = `${parent.uri}${name}/`;
+  }
+
+  get exists(): boolean {
+    return [...disk.keys()].some((uri) => uri.startsWith(this.uri));
+  }
+
+  delete(): void {
+    if (!this.exists) throw new Error('The directory does not exist');
+    for (const uri of [...disk.keys()]) if (uri.startsWith(this.uri)) disk.delete(uri);
   }
 }
