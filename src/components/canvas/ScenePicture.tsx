@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createPicture, SkiaPictureView } from '@shopify/react-native-skia';
-import { useEffect, useMemo } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toScreen } from '@/core/drawing/viewpoint';
@@ -34,6 +34,18 @@ function Painting({ scene, materials: { photo, font }, view, size, magnified }: 
   return <SkiaPictureView picture={picture} style={StyleSheet.absoluteFill} />;
 }
 
+const drawing = ({ scene, view, size, magnified }: Props): string =>
+  JSON.stringify([scene, view, size, magnified]);
+
+/** Scenes are made anew at each render, and painting costs far more than comparing them. */
+const SteadyPainting = memo(
+  Painting,
+  (a, b) =>
+    a.materials.photo === b.materials.photo &&
+    a.materials.font === b.materials.font &&
+    drawing(a) === drawing(b),
+);
+
 /** A canvas is one blank to a screen reader, so each named mark has an unseen view over it. */
 function MarkNames({ scene, view, size }: Props): ReactElement[] {
   return scene.marks.flatMap((mark) => {
@@ -58,7 +70,7 @@ export function ScenePicture(props: Props): ReactElement | null {
   if (!useIsFocused()) return null;
   return (
     <View style={styles.layer}>
-      <Painting {...props} />
+      <SteadyPainting {...props} />
       <MarkNames {...props} />
     </View>
   );

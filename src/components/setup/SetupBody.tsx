@@ -14,7 +14,7 @@ import { useSheetSteps } from '@/hooks/analyze/useSheetSteps';
 import { useAction } from '@/hooks/useAction';
 import { isOnline, useNetwork } from '@/stores/networkStore';
 import { deleteFromSheet } from '@/stores/sheets/sheetActions';
-import { seekMarks, warmUpSearch } from '@/stores/sheets/sheetAnalysis';
+import { prepareSearch, seekMarks } from '@/stores/sheets/sheetAnalysis';
 import type { Worksheet } from '@/types/target.types';
 import { BullLoads } from './BullLoads';
 import { CalibrationCard } from './CalibrationCard';
@@ -42,7 +42,7 @@ export function SetupBody({ sheet }: { sheet: Worksheet }): ReactElement {
   const submit = form.handleSubmit(() => confirm.run());
   const { isDirty } = form.formState;
 
-  useEffect(() => void seekMarks(photoId).then(warmUpSearch), [photoId]);
+  useEffect(() => void seekMarks(photoId).then(() => prepareSearch(photoId)), [photoId]);
   // The promise to analyse is kept here too, unless the user is in the middle of typing.
   useOnReconnect(() => {
     if (progress.waitingOn && sheet.pxPerInch !== null && !isDirty) void submit();

@@ -22,11 +22,14 @@ export function useMaterials(sheet: Worksheet): LoadedMaterials {
     problem: null,
   });
   const load = useEffectEvent(() => displayImage(sheet));
+  // The marks come first: they take a moment, and decide how the photo is flattened.
+  const due = sheet.progress.marks !== 'unsought';
   useEffect(() => {
+    if (!due) return;
     load().then(
       (photo) => setLoaded({ photo, problem: null }),
       (error: unknown) => setLoaded({ photo: null, problem: describeError(error) }),
     );
-  }, [sheet.photoId]);
+  }, [sheet.photoId, due]);
   return { ...loaded, font };
 }

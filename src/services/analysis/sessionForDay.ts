@@ -1,14 +1,21 @@
 import { blankSession } from '@/core/records/blanks';
-import { dayOf, sessionDay, shotAt } from '@/core/records/fields';
+import { dayOf, shotAt } from '@/core/records/fields';
 import { newId } from '@/services/ids/newId';
 import { saveRecords } from '@/services/storage/records';
-import { findRecord, listRecords } from '@/services/storage/rows';
+import { findRecord } from '@/services/storage/rows';
 import type { Db } from '@/services/storage/tables';
 import type { Target } from '@/types/target.types';
 
 /** The newest session of a calendar day. */
 export async function sessionOn(db: Db, day: string): Promise<string | null> {
-  return (await listRecords(db, 'session')).find((session) => sessionDay(session) === day)?.id ?? null;
+  const newest = await db
+    .selectFrom('liveSessions')
+    .innerJoin('records', 'records.id', 'liveSessions.id')
+    .select('records.id')
+    .where('day', '=', day)
+    .orderBy('createdAt', 'desc')
+    .executeTakeFirst();
+  return newest?.id ?? null;
 }
 
 export async function addSession(trx: Db, day: string): Promise<string> {

@@ -14,7 +14,9 @@ export async function drawUpright(
   if (!context) throw new Error('There is not enough memory to open the photo');
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'medium';
+  // Each finer kind of sampling is much slower, so use the plainest that does not alias.
+  context.imageSmoothingEnabled = width < bitmap.width;
+  context.imageSmoothingQuality = 2 * width < bitmap.width ? 'medium' : 'low';
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
   return context;

@@ -1,11 +1,14 @@
 import { findSheet } from '@/core/vision/marks/findSheet';
+import { bullsOf } from '@/core/worksheet/bulls';
 import { withSheetReading } from '@/core/worksheet/calibration';
+import { withProgress } from '@/core/worksheet/newWorksheet';
 import { searchSheet } from '@/core/worksheet/searchSheet';
 import { withFoundHoles } from '@/core/worksheet/shots';
 import { loadHoleNetwork } from '@/services/vision/holeNetwork';
 import { changeSettings, useSettings } from '@/stores/settingsStore';
 import type { SheetReading } from '@/types/sheet.types';
 import type { Worksheet } from '@/types/target.types';
+import type { FoundHole } from '@/types/vision.types';
 import { describeError } from '@/utils/errors';
 import { changeSheet, openSheet, patchOpenSheet } from './openSheets';
 import { withSheetPhoto } from './sheetPhotos';
@@ -28,16 +31,46 @@ export async function seekMarks(id: string): Promise<void> {
   );
 }
 
-/** A failure here shows when the search itself needs the network. */
-export const warmUpSearch = (): void => void loadHoleNetwork().catch(() => undefined);
+const searchedWith = (sheet: Worksheet): string => {
+  const { photoId, photoToSheet, region, pxPerInch, bulletDiameterIn, earlierHoles } = sheet;
+  return JSON.stringify([photoId, photoToSheet, region, pxPerInch, bulletDiameterIn, earlierHoles]);
+};
 
-const searchedWith = ({
-  photoToSheet,
-  region,
-  pxPerInch,
-  bulletDiameterIn,
-  earlierHoles,
-}: Worksheet): string => JSON.stringify([photoToSheet, region, pxPerInch, bulletDiameterIn, earlierHoles]);
+async function search(sheet: Worksheet): Promise<FoundHole[]> {
+  const id = sheet.photoId;
+  const network = await loadHoleNetwork().catch(() => {
+    throw new Error('The hole finder could not be loaded');
+  });
+  // A sheet that was closed meanwhile would keep its photo in memory for good.
+  if (!openSheet(id)) throw new Error('The target was closed');
+  return withSheetPhoto(sheet, (photo) =>
+    searchSheet(photo, network, sheet, (searching) => {
+      if (openSheet(id)?.searching !== null) patchOpenSheet(id, { searching });
+    }),
+  );
+}
+
+let latest: { question: string; holes: Promise<FoundHole[]> } | null = null;
+
+/** Gives the last search's answer when nothing that it depends on has changed. */
+function holesIn(sheet: Worksheet): Promise<FoundHole[]> {
+  const counts = bullsOf(sheet).map(({ shotsFired, shotsOffPaper }) => shotsFired - shotsOffPaper);
+  const question = `${searchedWith(sheet)} ${counts.join()}`;
+  if (latest?.question !== question) {
+    latest = { question, holes: search(sheet) };
+    latest.holes.catch(() => (latest = null));
+  }
+  return latest.holes;
+}
+
+/** Works ahead while the user reads Setup, which they mostly leave as it is. A failure shows later. */
+export function prepareSearch(id: string): void {
+  const sheet = openSheet(id)?.sheet;
+  if (!sheet || sheet.progress.searched) return;
+  const ahead =
+    sheet.pxPerInch === null ? loadHoleNetwork() : holesIn(withProgress(sheet, { setupConfirmed: true }));
+  ahead.catch(() => undefined);
+}
 
 export async function searchHoles(id: string): Promise<void> {
   const open = openSheet(id);
@@ -45,12 +78,7 @@ export async function searchHoles(id: string): Promise<void> {
   const { sheet } = open;
   patchOpenSheet(id, { searching: 0, problem: null });
   try {
-    const network = await loadHoleNetwork().catch(() => {
-      throw new Error('The hole finder could not be loaded');
-    });
-    const holes = await withSheetPhoto(sheet, (photo) =>
-      searchSheet(photo, network, sheet, (searching) => patchOpenSheet(id, { searching })),
-    );
+    const holes = await holesIn(sheet);
     // The user may have gone back and changed the scale meanwhile.
     changeSheet(id, (now) => (searchedWith(now) === searchedWith(sheet) ? withFoundHoles(now, holes) : now), {
       undoable: sheet.progress.searched,
