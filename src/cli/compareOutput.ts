@@ -6,6 +6,7 @@ import { decisive, judge } from '@/core/stats/judge';
 import { estimateSigma, PER_SIGMA, scaled } from '@/core/stats/sigma';
 import type { Interval, Stratum } from '@/types/stats.types';
 import type { ResultsFile } from './compareInput';
+import { textTable } from './textTable';
 
 type Files = readonly [ResultsFile, ResultsFile];
 
@@ -73,15 +74,9 @@ export function comparisonText(files: Files): string {
     angles('95% within', PER_SIGMA.r95),
     angles('5-shot spread', PER_SIGMA.fiveShotSpread),
   ];
-  const width = (column: number): number => Math.max(...rows.map((row) => row[column]?.length ?? 0));
   const { ratio, ratioCi95, p } = comparisonJson(files);
   return [
-    ...rows.map((row) =>
-      row
-        .map((cell, column) => cell.padEnd(width(column)))
-        .join('   ')
-        .trimEnd(),
-    ),
+    textTable(rows),
     '',
     `Ratio of sigmas ${withInterval(ratio, ratioCi95)}, F test p = ${p.toPrecision(2)}. Ranges are 95% intervals.`,
     sentence(files),

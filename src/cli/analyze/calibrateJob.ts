@@ -1,6 +1,5 @@
-import { IDENTITY } from '@/core/geometry/transform';
 import { findSheet } from '@/core/vision/marks/findSheet';
-import { printCalibration } from '@/core/worksheet/calibration';
+import { plainCalibration, printCalibration } from '@/core/worksheet/calibration';
 import type { Calibration } from '@/core/worksheet/calibration';
 import { MARKS_NOT_FOUND, POOR_PHOTOS } from '@/core/worksheet/calibrationStatus';
 import type { Photo } from '@/types/vision.types';
@@ -12,17 +11,7 @@ export async function calibrateJob(
   { pxPerInch, aim, format, printScale }: Job,
   photo: () => Promise<Photo>,
 ): Promise<Scale> {
-  if (pxPerInch && aim) {
-    return {
-      calibrated: 'manual',
-      format: 'custom',
-      photoToSheet: IDENTITY,
-      pxPerInch,
-      region: null,
-      aims: [aim],
-      printScale: null,
-    };
-  }
+  if (pxPerInch && aim) return plainCalibration(pxPerInch, aim);
   const reading = await findSheet(await photo());
   if (reading.status === 'not-found') throw new Error(MARKS_NOT_FOUND);
   if (reading.status === 'poor-photo') throw new Error(POOR_PHOTOS[reading.cause]);

@@ -1,4 +1,4 @@
-import { chain, invert, project, rotation, translation } from '@/core/geometry/transform';
+import { chain, IDENTITY, invert, project, rotation, translation } from '@/core/geometry/transform';
 import { aimsOf, SHEET_CENTRE, SHEET_PX_PER_INCH } from '@/core/sheets/layout';
 import type { Point } from '@/types/geometry.types';
 import type { SheetFormat, SheetReading } from '@/types/sheet.types';
@@ -76,3 +76,14 @@ export function turnedUpsideDown(sheet: Worksheet): Worksheet {
   );
   return withShots(turned, givenBulls(turned.shots, turned.aims));
 }
+
+/** One scale and one aim, on the photo as it is. */
+export const plainCalibration = (pxPerInch: number, aim: Point): Calibration & { pxPerInch: number } => ({
+  calibrated: 'manual',
+  format: 'custom',
+  photoToSheet: IDENTITY,
+  pxPerInch,
+  region: null,
+  aims: [aim],
+  printScale: null,
+});

@@ -1,7 +1,6 @@
 import { SAMPLE_TARGET } from '@/constants/sampleTarget';
-import { IDENTITY } from '@/core/geometry/transform';
 import type { Target, Worksheet } from '@/types/target.types';
-import { withCalibration } from './calibration';
+import { plainCalibration, withCalibration } from './calibration';
 import { newWorksheet, withProgress } from './newWorksheet';
 
 /** The sample is never stored, so it never enters the user's statistics. */
@@ -29,13 +28,8 @@ export function sampleWorksheet(): Worksheet {
       bulls: [],
     },
   );
-  return withCalibration(withProgress(sheet, { marks: 'not-found', setupConfirmed: true }), {
-    calibrated: 'manual',
-    format: 'custom',
-    photoToSheet: IDENTITY,
-    pxPerInch,
-    region: null,
-    aims: [aim],
-    printScale: null,
-  });
+  return withCalibration(
+    withProgress(sheet, { marks: 'not-found', setupConfirmed: true }),
+    plainCalibration(pxPerInch, aim),
+  );
 }
