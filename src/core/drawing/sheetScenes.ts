@@ -56,12 +56,12 @@ export const outlineMarks = (corners: readonly Point[]): Mark[] =>
   }));
 
 /** The search area, or else the whole photo. */
-export const sheetBounds = (sheet: Target): Rect =>
+const sheetBounds = (sheet: Target): Rect =>
   boundsOf(
     sheet.region ?? cornersOf(photoSizeOf(sheet)).map((corner) => project(sheet.photoToSheet, corner)),
   );
 
-export function frameAround(points: readonly Point[], margin: number): Rect {
+function frameAround(points: readonly Point[], margin: number): Rect {
   const { x, y, width, height } = boundsOf(points);
   return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { dayOf } from '@/core/records/fields';
 
-export const typedText = (max: number): z.ZodString =>
+const typedText = (max: number): z.ZodString =>
   z.string().trim().max(max, `At most ${max} characters`);
 
 export const typedName = typedText(60).min(1, 'Enter a name');

@@ -9,7 +9,7 @@ export const trimmed = (value: number, decimals: number): string => String(Numbe
 
 export const lengthUnit = ({ metric }: Units): string => (metric ? 'mm' : 'in');
 
-export const lengthFigure = (inches: number, { metric }: Units): string =>
+const lengthFigure = (inches: number, { metric }: Units): string =>
   metric ? (inches * MM_PER_INCH).toFixed(1) : inches.toFixed(2);
 
 export const formatLength = (inches: number | null, units: Units): string =>

@@ -11,7 +11,7 @@ import { bulletPxOf, withProgress } from './newWorksheet';
 const PLAIN_SHOT = { index: 0, bull: 0, bullUncertain: false, flyer: false, estimated: false };
 const BY_USER = { source: 'user', confidence: null, estimated: false } as const;
 
-export const userShot = ({ x, y }: Point): Shot => ({ ...PLAIN_SHOT, ...BY_USER, x, y });
+const userShot = ({ x, y }: Point): Shot => ({ ...PLAIN_SHOT, ...BY_USER, x, y });
 
 export function withShots(sheet: Worksheet, shots: readonly Shot[]): Worksheet {
   const numbered = shots.slice(0, MAX_HOLES).map((shot, index) => ({ ...shot, index }));

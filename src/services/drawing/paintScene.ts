@@ -13,7 +13,7 @@ export interface Materials {
   font: SkFont | null;
 }
 
-export const MARK_COLOURS: Record<MarkInk, string> = {
+const MARK_COLOURS: Record<MarkInk, string> = {
   sure: palette.green,
   doubtful: palette.yellow,
   flyer: palette.paleRed,

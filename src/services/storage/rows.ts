@@ -5,7 +5,7 @@ import type { Db, RecordRow } from './tables';
 /** Keeps a statement well under SQLite's limit on parameters. */
 export const ROWS_PER_STATEMENT = 500;
 
-export function toRow(record: AnyRecord): RecordRow {
+function toRow(record: AnyRecord): RecordRow {
   const { id, kind, ownerId, createdAt, updatedAt, deletedAt, syncState, ...body } = record;
   return { id, kind, ownerId, createdAt, updatedAt, deletedAt, syncState, body: JSON.stringify(body) };
 }
