@@ -1,8 +1,18 @@
 import { SAMPLE_TARGET } from '@/constants/sampleTarget';
 import { makeAmmunition } from '@/core/records/testing/makeRecords';
 import {
-  analyzeAndSave, choose, counter, figure, mark, pickPhoto, placeOnScreen, PLAIN_PHOTO, saveTargetThroughFlow,
-  settled, sheetPhoto, targetCards,
+  analyzeAndSave,
+  choose,
+  counter,
+  figure,
+  mark,
+  pickPhoto,
+  placeOnScreen,
+  PLAIN_PHOTO,
+  saveTargetThroughFlow,
+  settled,
+  sheetPhoto,
+  targetCards,
 } from './support/analyze';
 import { launch, launchWith } from './support/seed';
 import { button, expect, field, openTab, shown, tap, test } from './support/test';
@@ -38,7 +48,9 @@ test('acceptance 5: a photo with no marks leads to Manual calibration', async ({
   await expect(shown(page, 'at least 50 px apart')).toBeVisible();
 });
 
-test('corners keep the search to part of a photo, their size gives the scale, and several aims make bulls', async ({ page }) => {
+test('corners keep the search to part of a photo, their size gives the scale, and several aims make bulls', async ({
+  page,
+}) => {
   await launch(page);
   await pickPhoto(page, PLAIN_PHOTO);
   await tap(page, 'Set the scale');
@@ -51,7 +63,12 @@ test('corners keep the search to part of a photo, their size gives the scale, an
   const fingers = await fingersOn(page);
   const onScreen = await placeOnScreen(page, SAMPLE_TARGET);
   // Leaves out the lowest of the five holes.
-  for (const [corner, [x, y]] of [[275, 228], [925, 228], [925, 748], [275, 748]].entries()) {
+  for (const [corner, [x, y]] of [
+    [275, 228],
+    [925, 228],
+    [925, 748],
+    [275, 748],
+  ].entries()) {
     const handle = mark(page, `Corner ${corner + 1}`);
     await fingers.drag(await centreOf(handle), onScreen({ x: x!, y: y! }));
     await expect.poll(async () => (await centreOf(handle)).y).toBeCloseTo(onScreen({ x: x!, y: y! }).y, 0);
@@ -67,10 +84,17 @@ test('corners keep the search to part of a photo, their size gives the scale, an
   await expect(counter(page)).toHaveText('detected 4 / shots fired 5');
   await expect(mark(page, /^Hole \d · bull 2/)).toHaveCount(4);
   await expect(shown(page, /^0\.9\d in$/)).toBeVisible();
+
+  await tap(page, 'Keep to the sheet');
+  await expect(mark(page, /^Corner/)).toHaveCount(4);
 });
 
-test('a five-load sheet is saved as five targets, remembers its layout, and outlasts one bull', async ({ page }) => {
-  const loads = [41, 41.5, 42, 42.5, 43].map((charge) => makeAmmunition({ name: `Charge ${charge.toFixed(1)}` }));
+test('a five-load sheet is saved as five targets, remembers its layout, and outlasts one bull', async ({
+  page,
+}) => {
+  const loads = [41, 41.5, 42, 42.5, 43].map((charge) =>
+    makeAmmunition({ name: `Charge ${charge.toFixed(1)}` }),
+  );
   await launchWith(page, loads);
   await pickPhoto(page, sheetPhoto('five-spot'));
   await field(page, 'Shots per bull').fill('3');
@@ -78,7 +102,9 @@ test('a five-load sheet is saved as five targets, remembers its layout, and outl
   await tap(page, 'Find holes');
   await expect(counter(page)).toHaveText('detected 15 / shots fired 15');
   await analyzeAndSave(page);
-  await expect(page.getByTestId('bull')).toHaveText(loads.map(({ name }, bull) => new RegExp(`Bull ${bull + 1} · 3 shots${name}`)));
+  await expect(page.getByTestId('bull')).toHaveText(
+    loads.map(({ name }, bull) => new RegExp(`Bull ${bull + 1} · 3 shots${name}`)),
+  );
 
   await tap(page, 'Delete');
   await tap(page, 'Only bull 1');
@@ -122,7 +148,9 @@ test('"Same sheet as before" leaves out the earlier holes', async ({ page }) => 
   await expect(counter(page)).toHaveText('detected 3 / shots fired 3');
 });
 
-test('a shrunken print is measured from its edges, and confirmed once a session when they do not show', async ({ page }) => {
+test('a shrunken print is measured from its edges, and confirmed once a session when they do not show', async ({
+  page,
+}) => {
   await launch(page);
   await pickPhoto(page, sheetPhoto('one-inch-94'));
   await expect(shown(page, /Print size 9[34](\.\d)?%, from the paper's edges/)).toBeVisible();

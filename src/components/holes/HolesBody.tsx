@@ -6,8 +6,9 @@ import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { Pill } from '@/components/shared/Pill';
 import { resultScene, sheetScene } from '@/core/drawing/sheetScenes';
-import { hasSeveralBulls } from '@/core/worksheet/bulls';
+import { hasSeveralBulls, tallyOf } from '@/core/worksheet/bulls';
 import { groupsOf } from '@/core/worksheet/groups';
+import { isSample } from '@/core/worksheet/sample';
 import { useHoleEditing } from '@/hooks/analyze/useHoleEditing';
 import { useMaterials } from '@/hooks/analyze/useMaterials';
 import { useSheetContext } from '@/hooks/analyze/useSheetContext';
@@ -19,6 +20,10 @@ import { HoleList } from './HoleList';
 import { HoleReadouts } from './HoleReadouts';
 import { ShotMenu } from './ShotMenu';
 
+/** The finder's own messages already end with what to do. */
+const withTapHint = (fault: string): string =>
+  fault.endsWith('.') ? fault : `${fault}. Tap each hole to mark it.`;
+
 export function HolesBody({ open }: { open: OpenSheet }): ReactElement {
   const { sheet, past, future, searching, problem } = open;
   const { photoId } = sheet;
@@ -28,6 +33,9 @@ export function HolesBody({ open }: { open: OpenSheet }): ReactElement {
   const { shown, edit, onTap, gripAt } = useHoleEditing(open, setDialog);
   const groups = groupsOf(shown);
   const fault = materials.problem ?? problem;
+  const byHand = sheet.calibrated === 'manual' && !isSample(sheet);
+  const strays = byHand && !sheet.region && !sheet.progress.corrected && tallyOf(sheet).surplus > 0;
+  const hint = fault ? withTapHint(fault) : strays && 'Holes off the sheet? The crop button leaves them out.';
   const close = (): void => setDialog(null);
 
   return (
@@ -56,11 +64,17 @@ export function HolesBody({ open }: { open: OpenSheet }): ReactElement {
         closeUp={resultScene(shown, groups).frame}
         onTap={onTap}
         gripAt={gripAt}
-        overlay={
-          !!fault && <Pill tone="caution" text={`${fault.replace(/\.$/, '')}. Tap each hole to mark it.`} />
-        }
+        overlay={!!hint && <Pill tone="caution" text={hint} />}
         buttons={
           <>
+            {byHand && (
+              <IconButton
+                floating
+                icon="crop"
+                label="Keep to the sheet"
+                onPress={() => goTo('Calibration', { step: 'edges' })}
+              />
+            )}
             <IconButton
               floating
               icon="undo"

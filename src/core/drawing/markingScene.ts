@@ -1,9 +1,9 @@
 import { boundsOf, cornersOf } from '@/core/geometry/points';
 import { project } from '@/core/geometry/transform';
 import { cornersInOrder, levelling } from '@/core/worksheet/markings';
-import type { MarkingStep } from '@/core/worksheet/markings';
 import type { Point, Rect, Size } from '@/types/geometry.types';
 import type { Mark, Scene } from '@/types/scene.types';
+import type { MarkingStep } from '@/types/routes/analyze.types';
 import type { Markings } from '@/types/target.types';
 import { aimMarks, outlineMarks } from './sheetScenes';
 

@@ -1,3 +1,4 @@
+import { isInside } from '@/core/geometry/points';
 import { chain, IDENTITY, invert, project, rotation, translation } from '@/core/geometry/transform';
 import { aimsOf, SHEET_CENTRE, SHEET_PX_PER_INCH } from '@/core/sheets/layout';
 import type { Point } from '@/types/geometry.types';
@@ -11,12 +12,14 @@ export type Calibration = Pick<
   'calibrated' | 'format' | 'photoToSheet' | 'pxPerInch' | 'region' | 'aims' | 'printScale'
 >;
 
-/** Holes stay where they are on the photo. */
+/** Holes stay where they are on the photo, but for found ones that are now off the sheet. */
 export function withCalibration(sheet: Worksheet, calibration: Calibration): Worksheet {
   const oldToNew = chain(invert(sheet.photoToSheet), calibration.photoToSheet);
   const moved = <Moved extends Point>(point: Moved): Moved => ({ ...point, ...project(oldToNew, point) });
-  const { aims } = calibration;
-  const shots = sheet.shots.map(moved);
+  const { aims, region } = calibration;
+  const shots = sheet.shots
+    .map(moved)
+    .filter((shot) => shot.source === 'user' || !region || isInside(shot, region));
   const calibrated = {
     ...sheet,
     ...calibration,

@@ -5,7 +5,7 @@ import { invert, project, rotation } from '@/core/geometry/transform';
 import { offsetFrom } from '@/core/measure/group';
 import { withCalibration } from './calibration';
 import { calibrationFrom, markingsOf, turnToHandles } from './markings';
-import { addShot } from './shots';
+import { addShot, withFoundHoles } from './shots';
 import { blankWorksheet } from './testing/makeWorksheet';
 
 const LETTER = { width: 8.5, height: 11 };
@@ -70,4 +70,13 @@ test('a new calibration leaves corrected holes where they are on the photo', () 
   const turned = withCalibration(sheet, calibrationFrom({ ...marked, turnDeg: 90 }));
   expect(project(invert(turned.photoToSheet), turned.shots[0])).toEqual(near({ x: 620, y: 410 }));
   expect(turned.progress.searched).toBe(true);
+});
+
+test('corners drawn later leave out the found holes beyond them, and none that the user placed', () => {
+  const marked = { ...start, lengthIn: 4, aims: [{ x: 500, y: 500 }] };
+  const holes = [50, 300].map((x) => ({ x, y: 300, confidence: 1, estimated: false }));
+  const found = withFoundHoles(withCalibration(blankWorksheet(), calibrationFrom(marked)), holes);
+  const corners = cornersOf({ x: 200, y: 200, width: 600, height: 600 });
+  const kept = withCalibration(addShot(found, { x: 900, y: 900 }), calibrationFrom({ ...marked, corners }));
+  expect(kept.shots.map(({ x }) => x)).toEqual([300, 900]);
 });

@@ -3,6 +3,7 @@ import { fitHomography } from '@/core/geometry/homography';
 import { centroid, cornersOf, distance } from '@/core/geometry/points';
 import { invert, project, rotation } from '@/core/geometry/transform';
 import type { Matrix, Point, Size } from '@/types/geometry.types';
+import type { MarkingStep } from '@/types/routes/analyze.types';
 import type { Markings, Worksheet } from '@/types/target.types';
 import type { Calibration } from './calibration';
 
@@ -64,7 +65,6 @@ function outlineSize(corners: readonly Point[]): Size {
 }
 
 type Flattening = Pick<Calibration, 'photoToSheet' | 'pxPerInch'>;
-export type MarkingStep = 'scale' | 'aim' | 'level' | 'edges';
 export interface MarkingProblem {
   step: MarkingStep;
   problem: string;

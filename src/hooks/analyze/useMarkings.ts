@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { MAX_AIMS } from '@/constants/limits';
 import { markingScene } from '@/core/drawing/markingScene';
@@ -6,11 +7,12 @@ import { distance, nearestIndex } from '@/core/geometry/points';
 import { invert, project } from '@/core/geometry/transform';
 import { withCalibration } from '@/core/worksheet/calibration';
 import { calibrationFrom, markingsOf } from '@/core/worksheet/markings';
-import type { MarkingStep } from '@/core/worksheet/markings';
 import { feel } from '@/services/feedback/haptics';
 import { changeSheet } from '@/stores/sheets/openSheets';
 import type { Point } from '@/types/geometry.types';
 import type { Scene } from '@/types/scene.types';
+import type { ScreenProps } from '@/types/navigation.types';
+import type { MarkingStep } from '@/types/routes/analyze.types';
 import type { Markings, Worksheet } from '@/types/target.types';
 import type { Grip } from './useCanvasGestures';
 import { useSheetSteps } from './useSheetSteps';
@@ -40,7 +42,10 @@ export function useMarkings(sheet: Worksheet): MarkingControls {
   const { goTo } = useSheetSteps(photoId);
   const photoSize = photoSizeOf(sheet);
   const [markings, setMarkings] = useState(() => markingsOf(sheet, photoSize));
-  const [step, setStep] = useState<MarkingStep>('scale');
+  // In the route, so that Holes can lead straight to a step.
+  const { step = 'scale' } = useRoute<ScreenProps<'Calibration'>['route']>().params;
+  const navigation = useNavigation<ScreenProps<'Calibration'>['navigation']>();
+  const setStep = (to: MarkingStep): void => navigation.setParams({ step: to });
   const [severalAims, setSeveralAims] = useState(markings.aims.length > 1);
   const [problem, setProblem] = useState<string | null>(null);
   const scene = markingScene(markings, step, photoSize);

@@ -1,3 +1,4 @@
+import { useFont } from '@shopify/react-native-skia';
 import { resultScene } from '@/core/drawing/sheetScenes';
 import { formatDistance } from '@/core/measure/formatting';
 import { figuresOf } from '@/core/measure/resultRows';
@@ -8,8 +9,9 @@ import type { Action } from '@/hooks/useAction';
 import { useGearNames } from '@/hooks/useGearNames';
 import { useUnits } from '@/hooks/useUnits';
 import type { Materials } from '@/services/drawing/paintScene';
-import { resultPicture } from '@/services/drawing/resultPicture';
+import { CAPTION_SIZE, resultPicture } from '@/services/drawing/resultPicture';
 import { shareFile } from '@/services/share/shareFile';
+import { faces, fontFiles } from '@/theme/typography';
 import type { Target, Worksheet } from '@/types/target.types';
 
 const FIGURES_SHARED = 4;
@@ -17,6 +19,7 @@ const FIGURES_SHARED = 4;
 export function useShareResult(sheet: Worksheet, materials: Materials): Action<[Target]> {
   const units = useUnits();
   const gearNames = useGearNames();
+  const captionFont = useFont(fontFiles[faces.medium], CAPTION_SIZE);
   return useAction('Could not share', async (group: Target) => {
     const shooting = `${plural(group.shotsFired, 'shot')} at ${formatDistance(group.distanceYd, group.distanceUnit)}`;
     const figures = figuresOf(group, group.shots, units).slice(0, FIGURES_SHARED);
@@ -28,7 +31,7 @@ export function useShareResult(sheet: Worksheet, materials: Materials): Action<[
     await shareFile({
       name: `group-${dayOf(shotAt(group))}.jpg`,
       mimeType: 'image/jpeg',
-      contents: resultPicture(resultScene(sheet, [group]), materials, lines.filter(Boolean)),
+      contents: resultPicture(resultScene(sheet, [group]), materials, lines.filter(Boolean), captionFont),
     });
   });
 }

@@ -1,11 +1,11 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { Routes } from '@/types/navigation.types';
-import type { SheetStep } from '@/types/routes/analyze.types';
+import type { MarkingStep, SheetStep } from '@/types/routes/analyze.types';
 
 interface SheetSteps {
   /** Goes back to the step if it is already open, and forward to it otherwise. */
-  goTo: (step: SheetStep) => void;
+  goTo: (step: SheetStep, params?: { step: MarkingStep }) => void;
   /** Closes the sheet's other steps, so that Back cannot lead to a stale one. */
   keepOnlyThis: () => void;
   /** Closes all of the sheet's steps, and perhaps opens the camera. */
@@ -25,7 +25,7 @@ export function useSheetSteps(sheetId: string): SheetSteps {
     navigation.reset({ ...state, routes, index: routes.length - 1 });
   }
   return {
-    goTo: (step) => navigation.navigate(step, { sheetId }, { pop: true, merge: true }),
+    goTo: (step, params) => navigation.navigate(step, { sheetId, ...params }, { pop: true, merge: true }),
     keepOnlyThis: () => close(true),
     leave: (next) => close(false, next),
   };

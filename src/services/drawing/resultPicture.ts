@@ -1,4 +1,5 @@
 import { ClipOp, ImageFormat, Skia } from '@shopify/react-native-skia';
+import type { SkFont } from '@shopify/react-native-skia';
 import { APP_NAME } from '@/constants/app';
 import { fitting, toScreen } from '@/core/drawing/viewpoint';
 import { inks, palette } from '@/theme/palette';
@@ -11,13 +12,19 @@ const PICTURE = { width: 360, height: 360 };
 const DENSITY = 3;
 const MARGIN = 14;
 const LINE_HEIGHT = 20;
-const TEXT_SIZE = 13;
+const TEXT_SIZE = 14;
+/** A font that is enlarged as it is drawn spaces its letters badly. */
+export const CAPTION_SIZE = TEXT_SIZE * DENSITY;
 
 /** A JPEG of the scene, with lines of text under it. */
-export function resultPicture(scene: Scene, materials: Materials, lines: readonly string[]): Uint8Array {
+export function resultPicture(
+  scene: Scene,
+  materials: Materials,
+  lines: readonly string[],
+  font: SkFont | null,
+): Uint8Array {
   const height = PICTURE.height + (lines.length + 1) * LINE_HEIGHT + 1.5 * MARGIN;
   const surface = Skia.Surface.Make(PICTURE.width * DENSITY, height * DENSITY);
-  const { font } = materials;
   if (!surface || !font) throw new Error('The picture could not be drawn');
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color(palette.navy));

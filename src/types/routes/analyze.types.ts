@@ -1,3 +1,5 @@
+export type MarkingStep = 'scale' | 'aim' | 'level' | 'edges';
+
 /** A sheet goes by its photo's id. */
 interface OfSheet {
   sheetId: string;
@@ -9,7 +11,7 @@ export type AnalyzeRoutes = {
   /** Opens a draft where it was left, or a saved target's results. */
   OpenTarget: { targetId: string };
   Setup: OfSheet;
-  Calibration: OfSheet;
+  Calibration: OfSheet & { step?: MarkingStep };
   Bulls: OfSheet;
   Holes: OfSheet;
   /** `bull` picks one group of a sheet with several. */
