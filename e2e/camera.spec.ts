@@ -10,7 +10,11 @@ const feed = join(tmpdir(), 'target-analysis-camera.mjpeg');
 copyFileSync(sheetPhoto('one-inch'), feed);
 
 test.use({
-  launchOptions: launchOptions(['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${feed}`, '--deny-permission-prompts']),
+  launchOptions: launchOptions([
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${feed}`,
+    '--deny-permission-prompts',
+  ]),
 });
 
 test('a printed sheet goes from the shutter to saved in three taps', async ({ page, context }) => {

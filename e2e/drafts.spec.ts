@@ -1,7 +1,14 @@
 import { SAMPLE_TARGET } from '@/constants/sampleTarget';
 import { makeFirearm } from '@/core/records/testing/makeRecords';
 import {
-  counter, findPlainHoles, pickPhoto, placeOnScreen, PLAIN_PHOTO, saveTargetThroughFlow, sheetPhoto, targetCards,
+  counter,
+  findPlainHoles,
+  pickPhoto,
+  placeOnScreen,
+  PLAIN_PHOTO,
+  saveTargetThroughFlow,
+  sheetPhoto,
+  targetCards,
 } from './support/analyze';
 import { launch, launchWith } from './support/seed';
 import { button, expect, field, shown, tap, test } from './support/test';
@@ -21,7 +28,10 @@ async function backToTabs(page: Page, screens: number): Promise<void> {
   for (let screen = 0; screen < screens; screen++) await tap(page, 'Back');
 }
 
-test('acceptance 9: a photo taken offline waits as a draft, and is analyzed on reconnecting', async ({ page, context }) => {
+test('acceptance 9: a photo taken offline waits as a draft, and is analyzed on reconnecting', async ({
+  page,
+  context,
+}) => {
   await launchWith(page, [makeFirearm()]);
   await saveTargetThroughFlow(page, { firearm: 'Test rifle' });
   await context.setOffline(true);
@@ -51,7 +61,10 @@ test('reconnecting while Setup is open finds the holes there and then', async ({
   await expect(counter(page)).toHaveText('detected 5 / shots fired 5');
 });
 
-test('offline, a draft calibrated by hand keeps the holes the user placed, and one without a scale waits for it', async ({ page, context }) => {
+test('offline, a draft calibrated by hand keeps the holes the user placed, and one without a scale waits for it', async ({
+  page,
+  context,
+}) => {
   await launch(page);
   await fetchFinder(page);
   await context.setOffline(true);

@@ -4,14 +4,29 @@ import { SAMPLE_TARGET } from '@/constants/sampleTarget';
 import { distance } from '@/core/geometry/points';
 import { makeFirearm } from '@/core/records/testing/makeRecords';
 import {
-  analyzeAndSave, blankPhoto, calibrateByHand, choose, counter, figure, findPlainHoles, mark, pickPhoto,
-  placeOnScreen, PLAIN_PHOTO, saveTargetThroughFlow, settled, sheetPhoto, targetCards,
+  analyzeAndSave,
+  blankPhoto,
+  calibrateByHand,
+  choose,
+  counter,
+  figure,
+  findPlainHoles,
+  mark,
+  pickPhoto,
+  placeOnScreen,
+  PLAIN_PHOTO,
+  saveTargetThroughFlow,
+  settled,
+  sheetPhoto,
+  targetCards,
 } from './support/analyze';
 import { launch, launchWith } from './support/seed';
 import { button, expect, field, shown, tap, test } from './support/test';
 import { centreOf, fingersOn } from './support/touch';
 
-test('acceptance 3: holes 100 px apart at 100 px per inch measure 1.00 in, and one hole has only an offset', async ({ page }) => {
+test('acceptance 3: holes 100 px apart at 100 px per inch measure 1.00 in, and one hole has only an offset', async ({
+  page,
+}) => {
   const photo = { width: 600, height: 600, pxPerInch: 100, aim: { x: 200, y: 200 } };
   await launch(page);
   await pickPhoto(page, await blankPhoto(photo));
@@ -107,7 +122,9 @@ test('pinch, pan, drag and the shot menu work on the sample, which is never stor
   await expect(shown(page, 'Measure your first group')).toBeVisible();
 });
 
-test('holes can be reviewed and removed without gestures, and the rest marked off the paper', async ({ page }) => {
+test('holes can be reviewed and removed without gestures, and the rest marked off the paper', async ({
+  page,
+}) => {
   await launch(page);
   await tap(page, /^Try a sample target/);
   await expect(counter(page)).toBeVisible();
@@ -118,7 +135,9 @@ test('holes can be reviewed and removed without gestures, and the rest marked of
   await expect(shown(page, 'Holes, with 1 off the paper')).toBeVisible();
 });
 
-test('a double tap saves once, the click value is asked once, and the next target needs no typing', async ({ page }) => {
+test('a double tap saves once, the click value is asked once, and the next target needs no typing', async ({
+  page,
+}) => {
   await launch(page);
   await pickPhoto(page, sheetPhoto('one-inch'));
   await tap(page, 'Firearm: None');
@@ -144,7 +163,10 @@ test('a double tap saves once, the click value is asked once, and the next targe
   await analyzeAndSave(page);
   await expect(page.getByTestId('Windage correction')).toContainText('Left 2 clicks');
   await tap(page, 'Back');
-  await expect(targetCards(page)).toHaveText([/5 shots at 91\.4 m.*Bench rifle/, /5 shots at 91\.4 m.*Bench rifle/]);
+  await expect(targetCards(page)).toHaveText([
+    /5 shots at 91\.4 m.*Bench rifle/,
+    /5 shots at 91\.4 m.*Bench rifle/,
+  ]);
 });
 
 test('a saved target can be shared, edited, left unchanged, and deleted with undo', async ({ page }) => {
@@ -157,7 +179,10 @@ test('a saved target can be shared, edited, left unchanged, and deleted with und
   const picture = await sharp(await (await download).path()).stats();
   expect(picture.entropy).toBeGreaterThan(4);
 
-  for (const [answer, card] of [['Discard changes', /20\d\d$/], ['Save changes', /Test rifle$/]] as const) {
+  for (const [answer, card] of [
+    ['Discard changes', /20\d\d$/],
+    ['Save changes', /Test rifle$/],
+  ] as const) {
     await tap(page, 'Edit setup');
     await choose(page, 'Firearm', 'Test rifle');
     await tap(page, 'Done');
@@ -187,18 +212,26 @@ test('a bad file is refused with its cause, and leaves no draft', async ({ page 
   await expect(targetCards(page)).toHaveCount(0);
 });
 
-test('a sideways photo is stored upright without its EXIF, in the session of the day it was taken', async ({ page }) => {
+test('a sideways photo is stored upright without its EXIF, in the session of the day it was taken', async ({
+  page,
+}) => {
   const buffer = await sharp(PLAIN_PHOTO)
     .rotate(270)
     .withMetadata({ orientation: 6 })
-    .withExif({ IFD2: { DateTimeOriginal: '2024:03:09 23:50:00' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
+    .withExif({
+      IFD2: { DateTimeOriginal: '2024:03:09 23:50:00' },
+      IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' },
+    })
     .toBuffer();
   await launch(page);
   await pickPhoto(page, { name: 'old.jpg', mimeType: 'image/jpeg', buffer });
   await expect(button(page, 'Session: 9 Mar 2024 (new)')).toBeVisible();
   const stored = await page.evaluate(async () => {
-    const result = <Value>(request: IDBRequest<Value>) => new Promise<Value>((done) => (request.onsuccess = () => done(request.result)));
-    const [photo] = await result((await result(indexedDB.open('files'))).transaction('files').objectStore('files').getAll());
+    const result = <Value>(request: IDBRequest<Value>) =>
+      new Promise<Value>((done) => (request.onsuccess = () => done(request.result)));
+    const [photo] = await result(
+      (await result(indexedDB.open('files'))).transaction('files').objectStore('files').getAll(),
+    );
     return [...new Uint8Array(await photo.arrayBuffer())];
   });
   const { width, height, exif } = await sharp(Buffer.from(stored)).metadata();

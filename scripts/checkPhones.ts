@@ -4,11 +4,19 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { expo } from './expo';
 
-const PROJECT_FILES = ['app.json', 'app.config.ts', 'package.json', 'react-native.config.js', 'scripts', 'src/assets'];
+const PROJECT_FILES = [
+  'app.json',
+  'app.config.ts',
+  'package.json',
+  'react-native.config.js',
+  'scripts',
+  'src/assets',
+];
 const ANDROID_PERMISSIONS = ['INTERNET', 'VIBRATE', 'CAMERA'];
 const IOS_PERMISSIONS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
 
-const found = (text: string, pattern: RegExp): string[] => [...text.matchAll(pattern)].map(([, name]) => name ?? '').sort();
+const found = (text: string, pattern: RegExp): string[] =>
+  [...text.matchAll(pattern)].map(([, name]) => name ?? '').sort();
 
 /** Makes the iOS and Android bundles, which catch imports that only the web accepts. */
 function checkBundles(folder: string): void {
@@ -19,7 +27,10 @@ function checkBundles(folder: string): void {
     fileMetadata: Record<string, { assets: { ext: string }[] }>;
   };
   for (const platform of ['ios', 'android']) {
-    ok(fileMetadata[platform]?.assets.some(({ ext }) => ext === 'tflite'), `The ${platform} bundle lacks the hole finder`);
+    ok(
+      fileMetadata[platform]?.assets.some(({ ext }) => ext === 'tflite'),
+      `The ${platform} bundle lacks the hole finder`,
+    );
   }
 }
 
@@ -30,9 +41,14 @@ function checkPermissions(copy: string): void {
   expo(['prebuild', '--no-install'], copy);
   const read = (ending: string): string => {
     const paths = ['android', 'ios'].flatMap((platform) =>
-      readdirSync(join(copy, platform), { recursive: true, encoding: 'utf8' }).map((path) => join(copy, platform, path)),
+      readdirSync(join(copy, platform), { recursive: true, encoding: 'utf8' }).map((path) =>
+        join(copy, platform, path),
+      ),
     );
-    return paths.filter((path) => path.endsWith(ending)).map((path) => readFileSync(path, 'utf8')).join('');
+    return paths
+      .filter((path) => path.endsWith(ending))
+      .map((path) => readFileSync(path, 'utf8'))
+      .join('');
   };
   const asked = /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g;
   deepStrictEqual(found(read(join('main', 'AndroidManifest.xml')), asked), [...ANDROID_PERMISSIONS].sort());

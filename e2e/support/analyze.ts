@@ -103,7 +103,9 @@ export const figure = (page: Page, name: string): Locator =>
 export const targetCards = (page: Page): Locator => page.getByTestId('target').and(page.getByRole('button'));
 
 export async function blankPhoto({ width, height }: Size): Promise<PickedFile> {
-  const buffer = await sharp({ create: { width, height, channels: 3, background: 'white' } }).png().toBuffer();
+  const buffer = await sharp({ create: { width, height, channels: 3, background: 'white' } })
+    .png()
+    .toBuffer();
   return { name: 'blank.png', mimeType: 'image/png', buffer };
 }
 

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { dayOf } from '@/core/records/fields';
 
-const typedText = (max: number): z.ZodString =>
-  z.string().trim().max(max, `At most ${max} characters`);
+const typedText = (max: number): z.ZodString => z.string().trim().max(max, `At most ${max} characters`);
 
 export const typedName = typedText(60).min(1, 'Enter a name');
 export const typedLabel = typedText(120);
