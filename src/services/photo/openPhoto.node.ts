@@ -2,6 +2,9 @@ import sharp from 'sharp';
 import { pixelPhoto } from '@/core/vision/pixelPhoto';
 import type { Photo } from '@/types/vision.types';
 
+// No photo is opened twice, so the cache would only hold memory.
+sharp.cache(false);
+
 export async function openPhoto(bytes: Uint8Array): Promise<Photo> {
   const { autoOrient } = await sharp(bytes).metadata();
   return pixelPhoto({

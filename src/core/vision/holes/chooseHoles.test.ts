@@ -19,14 +19,14 @@ const peaksOf = (...heights) => heights.map((height, index) => ({ x: 20 + 35 * i
 const choose = (peaks, shotsFired) => chooseHoles(peaks, outlineOf(peaks), shotsFired);
 
 test('the count drops a doubtful hole but never a confident one', () => {
-  const peaks = peaksOf(0.9, 0.85, 0.48);
+  const peaks = peaksOf(0.9, 0.85, 0.52);
   expect(choose(peaks).map(({ confidence }) => confidence < DOUBTFUL_BELOW)).toEqual([false, false, true]);
   expect(choose(peaks, 2)).toHaveLength(2);
   expect(choose(peaks, 1)).toHaveLength(2);
 });
 
 test('the count admits a weak peak but not a hopeless one', () => {
-  const peaks = peaksOf(0.9, 0.36, 0.21);
+  const peaks = peaksOf(0.9, 0.43, 0.21);
   expect(choose(peaks)).toHaveLength(1);
   expect(choose(peaks, 5)).toHaveLength(2);
 });

@@ -5,8 +5,8 @@ export const REPORTED_FROM = 0.5;
 /** A candidate under this is not used even to make up the shot count. */
 export const PLAUSIBLE_FROM = 0.12;
 
-// A logistic fit of "is a real hole" to the height of the network's peak.
-const EVEN_ODDS_PEAK = 0.43;
-const STEEPNESS = 16;
+// A logistic curve from the height of a peak to "is a real hole", chosen from labelled photos.
+const EVEN_ODDS_PEAK = 0.49;
+const STEEPNESS = 20;
 
 export const confidenceOf = (peak: number): number => 1 / (1 + Math.exp(STEEPNESS * (EVEN_ODDS_PEAK - peak)));
