@@ -2,7 +2,7 @@ import { distance } from '@/core/geometry/points';
 import type { FoundHole } from '@/types/vision.types';
 import type { AnswerMap } from './answerMap';
 import { confidenceOf, DOUBTFUL_BELOW, PLAUSIBLE_FROM, REPORTED_FROM } from './confidence';
-import { outlinesAround, type Cell } from './outlines';
+import { CELLS_PER_BULLET, outlinesAround, type Cell } from './outlines';
 import type { Peak } from './peaks';
 import { fitOneMore } from './raggedHole';
 
@@ -23,14 +23,14 @@ interface Offer {
   confidence: number;
 }
 
-function offerOf(map: AnswerMap, { cells, peaks, holes }: Opening): Offer | null {
+function offerOf(map: AnswerMap, { cells, peaks, holes }: Opening, cellsPerHole: number): Offer | null {
   if (!holes.length) {
     const [highest] = peaks;
     return highest && highest.confidence >= PLAUSIBLE_FROM
       ? { holes: [highest], confidence: highest.confidence }
       : null;
   }
-  const fit = fitOneMore(map, cells, holes);
+  const fit = fitOneMore(map, cells, holes, cellsPerHole);
   if (!fit) return null;
   const confidence = Math.min(REPORTED_FROM, fit.support);
   return {
@@ -43,17 +43,30 @@ function offerOf(map: AnswerMap, { cells, peaks, holes }: Opening): Offer | null
   };
 }
 
+/** Where every hole is wider than the stated bullet, that alone is no sign of a second shot. */
+function usualSizeOf(openings: Opening[]): number {
+  const sizes = openings
+    .filter(({ holes }) => holes.length === 1)
+    .map(({ cells }) => cells.length)
+    .sort((a, b) => a - b);
+  const lowerMedian = sizes.length > 1 ? sizes[(sizes.length - 1) >> 1] : 0;
+  return Math.max(CELLS_PER_BULLET, lowerMedian ?? 0);
+}
+
 /** Adds the best supported shot, again and again, until the count is met or nothing supports another. */
 function makeUpCount(candidates: FoundHole[], map: AnswerMap, missing: number): FoundHole[] {
-  const openings = outlinesAround(map, candidates).map(({ cells, seeds }) => {
-    const opening = { cells, peaks: seeds, holes: seeds.filter(isLikely) };
-    return { ...opening, offer: offerOf(map, opening) };
-  });
+  const found = outlinesAround(map, candidates).map(({ cells, seeds }) => ({
+    cells,
+    peaks: seeds,
+    holes: seeds.filter(isLikely),
+  }));
+  const cellsPerHole = usualSizeOf(found);
+  const openings = found.map((opening) => ({ ...opening, offer: offerOf(map, opening, cellsPerHole) }));
   for (let added = 0; added < missing; added++) {
     const [best] = [...openings].sort((a, b) => (b.offer?.confidence ?? 0) - (a.offer?.confidence ?? 0));
     if (!best?.offer) break;
     best.holes = best.offer.holes;
-    best.offer = offerOf(map, best);
+    best.offer = offerOf(map, best, cellsPerHole);
   }
   return openings.flatMap(({ holes }) => holes).sort((a, b) => b.confidence - a.confidence);
 }

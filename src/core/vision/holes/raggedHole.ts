@@ -2,15 +2,16 @@ import { distance } from '@/core/geometry/points';
 import type { Point } from '@/types/geometry.types';
 import { answerAt, CENTRE, COVER, type AnswerMap } from './answerMap';
 import { BULLET_AT_NETWORK } from './network';
-import { CELLS_PER_BULLET, type Cell } from './outlines';
+import type { Cell } from './outlines';
 
 /** The network's belief in a centre counts only above this. */
 const NOISE = 0.05;
 /** A fitted shot needs at least this much of that belief. */
 const LEAST_SUPPORT = 0.15;
 const CLOSEST_PX = 0.3 * BULLET_AT_NETWORK;
-/** Each further shot must have widened the opening by this share of a bullet. */
-const LEAST_AREA_PER_SHOT = 0.3;
+/** Two discs that close cover this many holes' worth of paper, and each further one adds a little more. */
+const LEAST_AREA_OF_TWO = 1.42;
+const LEAST_AREA_PER_SHOT = 0.25;
 const LEAST_COVER = 0.35;
 const STARTS = 4;
 const ROUNDS = 8;
@@ -81,9 +82,14 @@ function discFits(map: AnswerMap, { x, y }: Point): boolean {
  * Lays one more bullet-sized disc into an opening, moving the known ones to make room and keeping their order.
  * Null when the outline is too small for it, or the discs would stick out or sit on each other.
  */
-export function fitOneMore(map: AnswerMap, outline: Cell[], known: Point[]): Arrangement | null {
-  const area = outline.length / CELLS_PER_BULLET;
-  if (area < 1 + LEAST_AREA_PER_SHOT * known.length || area > LARGEST_AREA) return null;
+export function fitOneMore(
+  map: AnswerMap,
+  outline: Cell[],
+  known: Point[],
+  cellsPerHole: number,
+): Arrangement | null {
+  const area = outline.length / cellsPerHole;
+  if (area < LEAST_AREA_OF_TWO + LEAST_AREA_PER_SHOT * (known.length - 1) || area > LARGEST_AREA) return null;
   const cells = outline.filter(({ centre }) => centre > NOISE);
   const apart = (shots: Point[]): boolean =>
     shots.every((a, index) => shots.slice(0, index).every((b) => distance(a, b) >= CLOSEST_PX));
