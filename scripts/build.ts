@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { buildSync } from 'esbuild';
-import { dependencies } from '../package.json';
+import { dependencies, name } from '../package.json';
 import { expo } from './expo';
 import { finishWeb } from './finishWeb';
 
@@ -45,7 +45,7 @@ buildSync({
   platform: 'node',
   target: 'node20',
   resolveExtensions: ['.node.ts', '.ts', '.js', '.json'],
-  external: Object.keys(dependencies),
+  external: [...Object.keys(dependencies), /package.json],
   logLevel: 'warning',
 });
 void buildWeb();
