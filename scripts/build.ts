@@ -45,7 +45,7 @@ buildSync({
   platform: 'node',
   target: 'node20',
   resolveExtensions: ['.node.ts', '.ts', '.js', '.json'],
-  external: [...Object.keys(dependencies), /package.json],
+  external: [...Object.keys(dependencies), `${name}/package.json`],
   logLevel: 'warning',
 });
 void buildWeb();
