@@ -96,7 +96,7 @@ test('pinch, pan, drag and the shot menu work on the sample, which is never stor
   const width = async () => (await hole.boundingBox())!.width;
   const [small, before] = [await width(), await centreOf(hole)];
 
-  await fingers.pinch(before, 60, 220);
+  await fingers.pinch(before, 40, 280);
   await expect.poll(width).toBeGreaterThan(2 * small);
   const zoomed = await centreOf(hole);
   expect(distance(zoomed, before)).toBeLessThan(30);

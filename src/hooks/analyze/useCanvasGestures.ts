@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import type { ComposedGesture, PanGesture } from 'react-native-gesture-handler';
-import { distance, subtract } from '@/core/geometry/points';
+import type { ComposedGesture, PanGesture, PinchGesture } from 'react-native-gesture-handler';
+import { centroid, distance, subtract } from '@/core/geometry/points';
 import type { Point } from '@/types/geometry.types';
 
 /** Something under a finger that can be dragged. Places are in the scene. */
@@ -27,12 +27,15 @@ interface Handlers {
   onDrag: (at: Point | null) => void;
 }
 
+const ORIGIN = { x: 0, y: 0 };
 const HOLD_MS = 350;
 /** A finger that holds still wanders about this far. */
 const SLOP = 6;
 
 interface Touch {
   down: Point;
+  /** Between the fingers of a pinch. */
+  middle: Point;
   grip: Grip | null;
   draggedTo: Point | null;
 }
@@ -42,10 +45,12 @@ function drag(pan: PanGesture, touch: Touch, held: boolean, handlers: Handlers):
     .runOnJS(true)
     .averageTouches(true)
     .onBegin(({ x, y }) => Object.assign(touch, { down: { x, y }, grip: null, draggedTo: null }))
-    .onStart(({ numberOfPointers }) => {
+    .onStart(({ x, y, numberOfPointers }) => {
       const grip = numberOfPointers === 1 ? handlers.gripAt(touch.down) : null;
       touch.grip = grip && (held || !grip.needsHold) ? grip : null;
       touch.grip?.onLift?.();
+      // The pan reports only what follows its start, so the photo would lag behind the finger.
+      if (!touch.grip && numberOfPointers === 1) handlers.onPan(subtract({ x, y }, touch.down));
       handlers.onDrag(touch.grip?.at ?? null);
     })
     .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
@@ -66,20 +71,30 @@ function drag(pan: PanGesture, touch: Touch, held: boolean, handlers: Handlers):
     });
 }
 
+function pinch(touch: Touch, handlers: Handlers): PinchGesture {
+  return (
+    Gesture.Pinch()
+      .runOnJS(true)
+      // The gesture's own focal point is relative to the view on phones, but to the page on the web.
+      .onTouchesMove(({ allTouches }) => Object.assign(touch, { middle: centroid(allTouches) }))
+      .onChange(({ scaleChange }) => {
+        if (!touch.grip) handlers.onPinch(scaleChange, touch.middle);
+      })
+  );
+}
+
 export function useCanvasGestures(handlers: Handlers): ComposedGesture {
-  const [touch] = useState<Touch>({ down: { x: 0, y: 0 }, grip: null, draggedTo: null });
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      if (!touch.grip) handlers.onPinch(scaleChange, { x: focalX, y: focalY });
-    });
+  const [touch] = useState<Touch>({ down: ORIGIN, middle: ORIGIN, grip: null, draggedTo: null });
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(SLOP)
     .onEnd(({ x, y }, completed) => completed && handlers.onTap({ x, y }));
   return Gesture.Race(
     drag(Gesture.Pan().activateAfterLongPress(HOLD_MS).maxPointers(1), touch, true, handlers),
-    Gesture.Simultaneous(drag(Gesture.Pan().minDistance(SLOP + 1), touch, false, handlers), pinch),
+    Gesture.Simultaneous(
+      drag(Gesture.Pan().minDistance(SLOP + 1), touch, false, handlers),
+      pinch(touch, handlers),
+    ),
     tap,
   );
 }
