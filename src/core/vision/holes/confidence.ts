@@ -6,7 +6,7 @@ export const REPORTED_FROM = 0.5;
 export const PLAUSIBLE_FROM = 0.12;
 
 // A logistic curve from the height of a peak to "is a real hole", chosen from labelled photos.
-const EVEN_ODDS_PEAK = 0.49;
+const EVEN_ODDS_PEAK = 0.47;
 const STEEPNESS = 20;
 
 export const confidenceOf = (peak: number): number => 1 / (1 + Math.exp(STEEPNESS * (EVEN_ODDS_PEAK - peak)));
