@@ -53,6 +53,13 @@ test.each([
   );
 });
 
+test.each([0.72, 1.25])('a bullet stated at %d of its size gives the same holes', async (share) => {
+  expectHolesAt(
+    await holesIn(sample, { bulletPx: share * bulletPx, region: aroundGroup }),
+    SAMPLE_TARGET.holes,
+  );
+});
+
 test('holes come back in sheet pixels, negative ones too, and only from the region', async () => {
   const photoToSheet = chain(
     [1, 0, 0, 0, 1, 0, 0.00004, 0, 1],

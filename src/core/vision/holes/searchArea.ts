@@ -48,7 +48,12 @@ function overlap(a: Rect, b: Rect): Rect {
   };
 }
 
-export function searchAreaOf(photo: Size, { photoToSheet, bulletPx, region }: HoleSearch): SearchArea {
+/** `holeWidth` is in stated bullets. The limits apply to the bullet as stated. */
+export function searchAreaOf(
+  photo: Size,
+  { photoToSheet, bulletPx, region }: HoleSearch,
+  holeWidth: number = 1,
+): SearchArea {
   const sheetToPhoto = invert(photoToSheet);
   const outline = region?.map((corner) => project(sheetToPhoto, corner));
   const frame = cornersOf({ width: photo.width, height: photo.height });
@@ -62,7 +67,7 @@ export function searchAreaOf(photo: Size, { photoToSheet, bulletPx, region }: Ho
       `The area to search is larger than ${LARGEST_SIDE} by ${LARGEST_SIDE} bullet widths. Limit it to the target, or mark the holes yourself.`,
     );
 
-  const scale = BULLET_AT_NETWORK / bulletPx;
+  const scale = BULLET_AT_NETWORK / (bulletPx * holeWidth);
   const fromSheet = chain(translation(-bounds.x, -bounds.y), scaling(scale));
   const toSheet = invert(fromSheet);
   const wholeCells = (length: number): number => CELL_PX * Math.ceil((length * scale) / CELL_PX);
