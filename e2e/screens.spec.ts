@@ -66,9 +66,13 @@ for (const { name: size, width, height, text } of SIZES) {
       const look = looker(page);
       await launch(page);
       await look('empty-analyze', 'Measure your first group');
-      for (const tab of ['Targets', 'Gear', 'Progress']) {
+      for (const [tab, awaited] of [
+        ['Targets', 'is listed here'],
+        ['Gear', 'No firearms yet'],
+        ['Progress', 'getting tighter'],
+      ] as const) {
         await openTab(page, tab);
-        await look(`empty-${tab.toLowerCase()}`, /^No |^Nothing /);
+        await look(`empty-${tab.toLowerCase()}`, awaited);
       }
       await openTab(page, 'More');
       await look('more', 'Delete all my data');
@@ -130,7 +134,7 @@ for (const { name: size, width, height, text } of SIZES) {
       const look = looker(page);
       await launchWith(page, longHistory());
       await openTab(page, 'Targets');
-      await look('targets', /shots at/);
+      await look('targets', '150 targets');
       await targetCards(page).first().click();
       await tap(page, 'Compare');
       await page.getByRole('checkbox', { checked: false }).first().click();

@@ -38,7 +38,7 @@ export function CanvasScreen({ context, title, tools, footer, mainAction, childr
         <GroundContext value="light">
           <Row style={styles.toolBar}>
             <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />
-            <Txt role="heading" look="cardTitle" numberOfLines={1} style={styles.fill}>
+            <Txt role="heading" look="cardTitle" numberOfLines={2} style={styles.fill}>
               {title}
             </Txt>
             {tools}

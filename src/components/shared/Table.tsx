@@ -4,6 +4,9 @@ import { useInks } from '@/theme/ground';
 import { space } from '@/theme/spacing';
 import { Txt } from './Txt';
 
+/** Any larger, and a figure would break across lines. */
+const LARGEST_TEXT = 1.3;
+
 interface Props {
   label: string;
   headings: string[];
@@ -35,6 +38,7 @@ export function Table({ label, headings, rows, firstWeight = 1 }: Props): ReactE
               {cell.split('\n').map((line, index) => (
                 <Txt
                   key={index}
+                  maxFontSizeMultiplier={LARGEST_TEXT}
                   look={index === 0 ? 'label' : 'caption'}
                   tone={index === 0 ? 'main' : 'muted'}
                   style={[styles.line, column > 0 && styles.right]}
