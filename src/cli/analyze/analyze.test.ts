@@ -109,8 +109,8 @@ test('every EXIF orientation, PNG and WebP give the same holes', async () => {
   }
 });
 
-test('printed sheets calibrate themselves, with a group for each bull and an overlay', async () => {
-  const names = ['five-spot.jpg', 'one-inch-94.jpg'];
+test('printed sheets calibrate themselves, with a group for each bull and no hole of the backer', async () => {
+  const names = ['five-spot.jpg', 'one-inch-94.jpg', 'sight-in-upside-down.jpg'];
   const { results } = batch(
     names.map((name) => ({ photo: `fixtures/sheets/${name}` })),
     '--overlay',

@@ -13,6 +13,8 @@ import { facing, missOf, traceEdges, type Edge, type Tracing } from './traceEdge
 export interface SquareFit {
   sheetToPhoto: Matrix;
   edges: Edge[];
+  /** The centres of squares of which not even a remnant shows. */
+  missing: Point[];
   /**
    * How much the squares prove by themselves.
    * `certain`: four whole squares, or three that fit exactly.
@@ -56,7 +58,7 @@ const trace = (squares: Square[], sheetToPhoto: Matrix, tracing: Tracing): Edge[
 const count = (squares: SquareEvidence[], state: SquareEvidence['state']): number =>
   squares.filter((square) => square.state === state).length;
 
-function judge(fit: EdgeFit, traced: Edge[][][], near: Edge[]): SquareFit | null {
+function judge(fit: EdgeFit, traced: Edge[][][], near: Edge[], looked: Square[]): SquareFit | null {
   const squares = traced.map((sides) => squareEvidence(sides, FINE.probesPerSide, fit, ON_LINE));
   const whole = count(squares, 'whole');
   if (whole < 2 || whole + count(squares, 'remnant') < 3) return null;
@@ -75,7 +77,9 @@ function judge(fit: EdgeFit, traced: Edge[][][], near: Edge[]): SquareFit | null
 
   const exact = misses.filter((miss) => miss < EXACT.miss).length >= EXACT.share * 3 * 4 * FINE.probesPerSide;
   const standing = whole < 3 ? 'doubtful' : whole === 4 || exact ? 'certain' : 'likely';
-  return { sheetToPhoto: fit.sheetToPhoto, edges, standing };
+  const shows = (index: number): boolean => ['whole', 'remnant'].includes(squares[index]?.state ?? '');
+  const missing = looked.filter((_, index) => !shows(index)).map(({ centre }) => centre);
+  return { sheetToPhoto: fit.sheetToPhoto, edges, missing, standing };
 }
 
 /** Fits the perspective to the squares of a placement. Null when they are not our squares, well fitted. */
@@ -97,5 +101,5 @@ export async function fitSquares(photo: Photo, placement: Placement): Promise<Sq
   const needRemnants = count(nearly, 'whole') < 3;
   const near = nearly.flatMap(({ edges, state }) => (needRemnants || state === 'whole' ? edges : []));
   const fit = fitEdges(rough.sheetToPhoto, [{ edges: near, weight: 1 }]);
-  return fit && judge(fit, traced, near);
+  return fit && judge(fit, traced, near, squares);
 }

@@ -1,6 +1,7 @@
 import { chain, invert, project, scaling } from '@/core/geometry/transform';
 import { INCHES_TO_SHEET_PX } from '@/core/sheets/layout';
 import { measurePaper } from '@/core/sheets/measurePaper';
+import { withoutTornCorners } from '@/core/sheets/tornCorners';
 import type { Matrix } from '@/types/geometry.types';
 import { sheetFormatSchema, type SheetReading } from '@/types/sheet.types';
 import type { Photo } from '@/types/vision.types';
@@ -71,6 +72,9 @@ export async function readSheet(photo: Photo, squares: SquareFit): Promise<Sheet
     findPaperEdges(photo, picture, marksToPhoto),
     word?.paper ?? null,
   );
-  const region = outline.map((corner) => project(chain(marksToPhoto, photoToSheet), corner));
+  const missing = squares.missing.map((centre) => project(upright, centre));
+  const region = withoutTornCorners(outline, missing).map((corner) =>
+    project(chain(marksToPhoto, photoToSheet), corner),
+  );
   return { status: 'found', format: word?.format ?? null, photoToSheet, region, printScale };
 }
