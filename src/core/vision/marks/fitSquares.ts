@@ -77,8 +77,7 @@ function judge(fit: EdgeFit, traced: Edge[][][], near: Edge[], looked: Square[])
 
   const exact = misses.filter((miss) => miss < EXACT.miss).length >= EXACT.share * 3 * 4 * FINE.probesPerSide;
   const standing = whole < 3 ? 'doubtful' : whole === 4 || exact ? 'certain' : 'likely';
-  const shows = (index: number): boolean => ['whole', 'remnant'].includes(squares[index]?.state ?? '');
-  const missing = looked.filter((_, index) => !shows(index)).map(({ centre }) => centre);
+  const missing = looked.filter((_, index) => squares[index]?.state === 'absent').map(({ centre }) => centre);
   return { sheetToPhoto: fit.sheetToPhoto, edges, missing, standing };
 }
 
