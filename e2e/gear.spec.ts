@@ -109,30 +109,34 @@ test('a task needs an interval, falls due by rounds, and Mark done can be undone
   await expect(gearTab(page)).toHaveAccessibleName('Gear, 1 due');
 });
 
-for (const permission of ['granted', 'denied']) {
-  test(`a task due by days shows its badge, and notifies or not with permission ${permission}`, async ({
-    page,
-  }) => {
-    const titles: string[] = [];
-    await page.exposeFunction('notified', (title: string) => titles.push(title));
-    await page.addInitScript(`window.Notification = class {
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+
+  for (const permission of ['granted', 'denied']) {
+    test(`a task due by days shows its badge, and notifies or not with permission ${permission}`, async ({
+      page,
+    }) => {
+      const titles: string[] = [];
+      await page.exposeFunction('notified', (title: string) => titles.push(title));
+      await page.addInitScript(`window.Notification = class {
       static permission = '${permission}';
       static requestPermission = async () => '${permission}';
-      constructor(title) { notified(title); }
-    }`);
-    const firearm = makeFirearm();
-    await launchWith(page, [
-      firearm,
-      { ...blankTask(randomUUID(), firearm.id, subDays(new Date(), 30).toISOString()), intervalDays: 30 },
-    ]);
-    await openTab(page, 'More');
-    await page.getByRole('switch', { name: 'Maintenance reminders' }).click();
-    if (permission === 'denied') await expect(shown(page, 'Notifications are off')).toBeVisible();
-    else await expect.poll(() => titles).toHaveLength(1);
-    await launch(page);
-    await openGear(page, 'Firearms');
-    await expect(labelled(page, 'gear')).toContainText('Due: Clean');
-    await expect(gearTab(page)).toHaveAccessibleName('Gear, 1 due');
-    expect(titles).toEqual(permission === 'granted' ? ['Test rifle: Clean is due'] : []);
-  });
-}
+    };
+    ServiceWorkerRegistration.prototype.showNotification = (title) => notified(title);`);
+      const firearm = makeFirearm();
+      await launchWith(page, [
+        firearm,
+        { ...blankTask(randomUUID(), firearm.id, subDays(new Date(), 30).toISOString()), intervalDays: 30 },
+      ]);
+      await openTab(page, 'More');
+      await page.getByRole('switch', { name: 'Maintenance reminders' }).click();
+      if (permission === 'denied') await expect(shown(page, 'Notifications are off')).toBeVisible();
+      else await expect.poll(() => titles).toHaveLength(1);
+      await launch(page);
+      await openGear(page, 'Firearms');
+      await expect(labelled(page, 'gear')).toContainText('Due: Clean');
+      await expect(gearTab(page)).toHaveAccessibleName('Gear, 1 due');
+      expect(titles).toEqual(permission === 'granted' ? ['Test rifle: Clean is due'] : []);
+    });
+  }
+});

@@ -2,7 +2,8 @@ import type { Reminder } from '@/core/inventory/reminderPlan';
 
 export const NOTIFIES_WHILE_CLOSED: boolean = false;
 
-const shown = new Map<string, Notification>();
+/** Browsers on phones show notifications only through a service worker. */
+const worker = (): Promise<ServiceWorkerRegistration> => navigator.serviceWorker.ready;
 
 export const mayNotify = async (): Promise<boolean> =>
   'Notification' in window && Notification.permission === 'granted';
@@ -11,10 +12,9 @@ export const askToNotify = async (): Promise<boolean> =>
   'Notification' in window && (await Notification.requestPermission()) === 'granted';
 
 export async function postReminder({ taskId, title, body }: Reminder): Promise<void> {
-  shown.set(taskId, new Notification(title, { body, tag: taskId }));
+  await (await worker()).showNotification(title, { body, tag: taskId });
 }
 
 export async function withdrawReminder(taskId: string): Promise<void> {
-  shown.get(taskId)?.close();
-  shown.delete(taskId);
+  for (const shown of await (await worker()).getNotifications({ tag: taskId })) shown.close();
 }
