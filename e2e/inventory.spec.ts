@@ -274,3 +274,20 @@ test("inventory: editing a target's shots and gear moves the counts, and Setup l
   await choose(page, 'Firearms');
   await expect(labelled(page, 'gear')).toHaveText([/Pistol.*0 rounds/, /Rifle.*7 rounds/]);
 });
+
+test("inventory: choosing another firearm never leaves the last one's ammunition to be deducted", async ({
+  page,
+}) => {
+  await launchWith(page, [
+    makeAmmunition({ name: 'Ball', caliber: '9mm', quantityOnHand: 50 }),
+    makeFirearm({ name: 'Pistol', caliber: '9x19' }),
+    makeFirearm({ name: 'Rifle', caliber: '.308' }),
+  ]);
+  await saveTargetThroughFlow(page, { firearm: 'Pistol', ammunition: 'Ball', shots: 5 });
+  await saveTargetThroughFlow(page, { firearm: 'Rifle' });
+  await openGear(page, 'Ammunition');
+  await expect(labelled(page, 'gear')).toHaveText(/45 rounds left/);
+  await saveTargetThroughFlow(page, { firearm: 'Pistol' });
+  await openGear(page, 'Ammunition');
+  await expect(labelled(page, 'gear')).toHaveText(/40 rounds left/);
+});

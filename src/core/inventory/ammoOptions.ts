@@ -16,6 +16,12 @@ function distance(caliber: string, wanted: string): number {
   return diameter !== null && diameter === bulletDiameterOf(caliber) ? 1 : 2;
 }
 
+/** False only when both calibres are known and take different bullets. */
+export function mayFit(ammo: Ammunition, firearm: Firearm): boolean {
+  const [bullet, bore] = [bulletDiameterOf(ammo.caliber), bulletDiameterOf(firearm.caliber)];
+  return bullet === null || bore === null || bullet === bore;
+}
+
 /** What a picker offers. `keepId` stays although it is archived, since it is the present choice. */
 export function ammoOptions(all: Ammunition[], firearm: Firearm | null, keepId: string | null): AmmoOption[] {
   return all
