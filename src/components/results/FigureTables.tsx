@@ -2,14 +2,11 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/shared/Card';
 import { Section } from '@/components/shared/Section';
 import { Table } from '@/components/shared/Table';
-import { figuresOf, withoutFlyers } from '@/core/measure/resultRows';
+import { figuresOf, HEADLINE_FIGURES, withoutFlyers } from '@/core/measure/resultRows';
 import type { Figure } from '@/core/measure/resultRows';
 import { plural } from '@/core/records/names';
 import { useUnits } from '@/hooks/useUnits';
 import type { Target } from '@/types/target.types';
-
-const HEADLINE_FIGURES = 2;
-const OFFSET_FIGURES = 3;
 
 function Figures({ label, figures }: { label: string; figures: Figure[] }): ReactElement {
   const rows = figures.map(({ name, values: [length = '', ...angles] }) => [name, length, angles.join('\n')]);
@@ -25,8 +22,8 @@ export function FigureTables({ group }: { group: Target }): ReactElement {
   const { shots } = group;
   const kept = withoutFlyers(group);
   const flyers = shots.length - kept.length;
-  // One shot has an offset and no size.
-  const end = shots.length === 1 ? HEADLINE_FIGURES + OFFSET_FIGURES : undefined;
+  // One shot has a distance from the aim, and no size.
+  const end = shots.length === 1 ? HEADLINE_FIGURES + 1 : undefined;
   return (
     <>
       <Figures label="All shots" figures={figuresOf(group, shots, units).slice(HEADLINE_FIGURES, end)} />

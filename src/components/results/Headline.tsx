@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/shared/Card';
 import { Row } from '@/components/shared/Row';
 import { Txt } from '@/components/shared/Txt';
-import { figuresOf } from '@/core/measure/resultRows';
+import { figuresOf, HEADLINE_FIGURES } from '@/core/measure/resultRows';
 import { bullsName } from '@/core/worksheet/groups';
 import { useUnits } from '@/hooks/useUnits';
 import { space } from '@/theme/spacing';
@@ -12,7 +12,9 @@ import type { Target } from '@/types/target.types';
 const MEANINGS = ['edge to edge', 'centre to centre'];
 
 export function Headline({ group, named }: { group: Target; named: boolean }): ReactElement {
-  const sizes = figuresOf(group, group.shots, useUnits()).slice(0, MEANINGS.length);
+  const figures = figuresOf(group, group.shots, useUnits());
+  const sizes = figures.slice(0, MEANINGS.length);
+  const offsets = figures.slice(MEANINGS.length, HEADLINE_FIGURES);
   return (
     <>
       {named && (
@@ -36,6 +38,19 @@ export function Headline({ group, named }: { group: Target; named: boolean }): R
                   {angle}
                 </Txt>
               ))}
+          </Card>
+        ))}
+      </Row>
+      <Row style={styles.tiles}>
+        {offsets.map(({ name, values: [length, ...angles] }) => (
+          <Card key={name} testID={name} style={styles.tile}>
+            <Txt look="label">{name}</Txt>
+            <Txt look="cardTitle">{length}</Txt>
+            {angles.map((angle) => (
+              <Txt key={angle} tone="accent">
+                {angle}
+              </Txt>
+            ))}
           </Card>
         ))}
       </Row>

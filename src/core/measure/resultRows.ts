@@ -13,7 +13,9 @@ export interface Figure {
 
 export const withoutFlyers = ({ shots }: Target): Shot[] => shots.filter(({ flyer }) => !flyer);
 
-/** Group size and extreme spread come first. */
+/** The two sizes and the two offsets come first. */
+export const HEADLINE_FIGURES = 4;
+
 export function figuresOf(group: Target, shots: readonly Shot[], units: Units): Figure[] {
   const metrics = measureTarget(group, shots);
   const extent = extentOf(offsetsOf(group, shots));
