@@ -69,6 +69,7 @@ test('offline, a draft calibrated by hand keeps the holes the user placed, and o
   await fetchFinder(page);
   await context.setOffline(true);
   await findPlainHoles(page);
+  await tap(page, 'Show the whole sheet');
   await (await fingersOn(page)).tap((await placeOnScreen(page, SAMPLE_TARGET))({ x: 366, y: 722 }));
   await tap(page, 'Set shots fired to 6');
   await backToTabs(page, 3);

@@ -55,6 +55,7 @@ test('acceptance 6: adding and removing a hole updates the counter and the figur
   await launch(page);
   await findPlainHoles(page);
   await expect(counter(page)).toHaveText('detected 5 / shots fired 5');
+  await tap(page, 'Show the whole sheet');
   const fingers = await fingersOn(page);
   const onScreen = await placeOnScreen(page, SAMPLE_TARGET);
 
@@ -94,6 +95,10 @@ test('pinch, pan, drag and the shot menu work on the sample, which is never stor
   const fingers = await fingersOn(page);
   const hole = mark(page, /^Hole 1/);
   const width = async () => (await hole.boundingBox())!.width;
+  // With every shot found, the screen opens close enough to check each hole.
+  await expect.poll(width).toBeGreaterThan(30);
+  await tap(page, 'Show the whole sheet');
+  await expect.poll(width).toBeLessThan(30);
   const [small, before] = [await width(), await centreOf(hole)];
 
   await fingers.pinch(before, 40, 280);

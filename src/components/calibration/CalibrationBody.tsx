@@ -75,6 +75,7 @@ export function CalibrationBody({ sheet }: { sheet: Worksheet }): ReactElement {
         materials={materials}
         onTap={controls.onTap}
         gripAt={controls.gripAt}
+        cornersClear={step === 'edges'}
         overlay={
           <>
             {step === 'scale' && sheet.progress.marks === 'not-found' && !sheet.calibrated && (

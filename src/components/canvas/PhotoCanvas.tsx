@@ -24,8 +24,12 @@ interface Props {
   gripAt: (at: Point, zoom: number) => Grip | null;
   /** What the zoom button goes to. Without it, it enlarges the middle. */
   closeUp?: Rect | null;
+  /** What shows until the user moves the view. Without it, the whole scene. */
+  firstView?: Rect | null;
   /** Floating buttons, down the right edge. */
   buttons?: ReactNode;
+  /** Lifts the buttons to the middle of that edge. */
+  cornersClear?: boolean;
   /** Laid over the top left. */
   overlay?: ReactNode;
 }
@@ -41,40 +45,44 @@ function Viewer({
   onTap,
   gripAt,
   closeUp,
+  firstView,
   buttons,
+  cornersClear,
   size,
 }: Props & { size: Size }): ReactElement {
   const whole = fitting(scene.frame, size);
   const [chosen, setChosen] = useState<Viewpoint | null>(null);
   const [magnified, setMagnified] = useState<Point | null>(null);
-  const view = chosen ?? whole;
+  const closerOn = (part?: Rect | null): Viewpoint | null => {
+    const close = part && fitting(part, size);
+    return close && close.zoom > whole.zoom * 1.2 ? close : null;
+  };
+  const first = closerOn(firstView) ?? whole;
+  const view = chosen ?? first;
   const toScene = (onScreen: Point): Point => project(invert(toScreen(view, size)), onScreen);
   const gesture = useCanvasGestures({
     toScene,
     gripAt: (at) => gripAt(toScene(at), view.zoom),
     onTap: (at) => onTap(toScene(at), view.zoom),
-    onPan: (by) => setChosen((now) => panned(now ?? whole, by, scene.frame)),
-    onPinch: (factor, focus) => setChosen((now) => zoomed(now ?? whole, factor, focus, size, scene.frame)),
+    onPan: (by) => setChosen((now) => panned(now ?? first, by, scene.frame)),
+    onPinch: (factor, focus) => setChosen((now) => zoomed(now ?? first, factor, focus, size, scene.frame)),
     onDrag: setMagnified,
   });
-  const zoomIn = (): void => {
-    const close = closeUp && fitting(closeUp, size);
-    setChosen(close && close.zoom > whole.zoom * 1.2 ? close : { ...view, zoom: whole.zoom * BUTTON_ZOOM });
-  };
+  const zoomIn = (): void => setChosen(closerOn(closeUp) ?? { ...view, zoom: whole.zoom * BUTTON_ZOOM });
   return (
     <>
       <ScenePicture scene={scene} materials={materials} view={view} size={size} magnified={magnified} />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} testID="photo" onTouchEnd={preventClick} style={StyleSheet.absoluteFill} />
       </GestureDetector>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, cornersClear && styles.midway]}>
         {buttons}
         {view.zoom > whole.zoom * 1.05 ? (
           <IconButton
             floating
             icon="zoom-out-map"
             label="Show the whole sheet"
-            onPress={() => setChosen(null)}
+            onPress={() => setChosen(firstView ? whole : null)}
           />
         ) : (
           <IconButton floating icon="zoom-in" label="Zoom in" onPress={zoomIn} />
@@ -98,6 +106,7 @@ export function PhotoCanvas(props: Props): ReactElement {
 const styles = StyleSheet.create({
   canvas: { flex: 1, minHeight: 80, overflow: 'hidden', backgroundColor: palette.deepNavy },
   buttons: { position: 'absolute', right: space.s, bottom: space.s, gap: space.s, pointerEvents: 'box-none' },
+  midway: { top: space.s, justifyContent: 'center' },
   overlay: {
     position: 'absolute',
     left: space.s,

@@ -9,6 +9,7 @@ import { resultScene, sheetScene } from '@/core/drawing/sheetScenes';
 import { hasSeveralBulls, tallyOf } from '@/core/worksheet/bulls';
 import { groupsOf } from '@/core/worksheet/groups';
 import { isSample } from '@/core/worksheet/sample';
+import { useFirstView } from '@/hooks/analyze/useFirstView';
 import { useHoleEditing } from '@/hooks/analyze/useHoleEditing';
 import { useMaterials } from '@/hooks/analyze/useMaterials';
 import { useSheetContext } from '@/hooks/analyze/useSheetContext';
@@ -32,6 +33,8 @@ export function HolesBody({ open }: { open: OpenSheet }): ReactElement {
   const [dialog, setDialog] = useState<'list' | number | null>(null);
   const { shown, edit, onTap, gripAt } = useHoleEditing(open, setDialog);
   const groups = groupsOf(shown);
+  const closeUp = resultScene(shown, groups).frame;
+  const firstView = useFirstView(sheet, closeUp);
   const fault = materials.problem ?? problem;
   const byHand = sheet.calibrated === 'manual' && !isSample(sheet);
   const strays = byHand && !sheet.region && !sheet.progress.corrected && tallyOf(sheet).surplus > 0;
@@ -61,7 +64,8 @@ export function HolesBody({ open }: { open: OpenSheet }): ReactElement {
       <PhotoCanvas
         scene={sheetScene(shown)}
         materials={materials}
-        closeUp={resultScene(shown, groups).frame}
+        closeUp={closeUp}
+        firstView={firstView}
         onTap={onTap}
         gripAt={gripAt}
         overlay={!!hint && <Pill tone="caution" text={hint} />}
