@@ -30,7 +30,7 @@ export interface Scope {
 }
 
 /** Why a group stays out of verdicts. */
-export type Doubt = 'unreviewed' | 'unplaced';
+export type Doubt = 'unreviewed' | 'unplaced' | 'surplus';
 
 export type SizeMetric = 'groupMoa' | 'esMoa' | 'meanRadiusMoa';
 

@@ -31,5 +31,7 @@ export function sizesOf(target: Target, shots: readonly Shot[]): Record<SizeMetr
 /** Shots hidden in a ragged hole are the central ones, so a group without them looks worse than it is. */
 export function doubtAbout(target: Target): Doubt | null {
   if (!target.reviewed) return 'unreviewed';
-  return unplacedShots(target) > 0 ? 'unplaced' : null;
+  const unplaced = unplacedShots(target);
+  if (unplaced === 0) return null;
+  return unplaced > 0 ? 'unplaced' : 'surplus';
 }

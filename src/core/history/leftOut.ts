@@ -4,6 +4,7 @@ import { sumBy } from '@/utils/sumBy';
 
 const DOUBTS: Record<Doubt, string> = {
   unplaced: 'with fewer holes than shots',
+  surplus: 'with more holes than shots',
   unreviewed: 'not reviewed yet',
 };
 

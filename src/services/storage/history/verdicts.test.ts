@@ -62,17 +62,18 @@ test('doubtful groups show in the figures and stay out of the verdict, and draft
     ...groups(1, a, 1, { shotsFired: 6, shotsOffPaper: 1 }),
     ...groups(10, b, 0.6),
     ...groups(2, b, 9, { shotsFired: 7 }),
+    ...groups(1, b, 9, { shotsFired: 3 }),
     ...groups(1, b, 9, { reviewed: false }),
     ...groups(5, b, 9, { status: 'draft' }),
     ...groups(3, null, 0.1),
   ]);
   expect(sentences).toEqual(['B is 40% tighter (25–52%)']);
   expect(leftOut).toBe(
-    'Left out: 2 groups with fewer holes than shots; 1 group not reviewed yet; 3 groups with no ammunition recorded.',
+    'Left out: 2 groups with fewer holes than shots; 1 group with more holes than shots; 1 group not reviewed yet; 3 groups with no ammunition recorded.',
   );
   expect(sides.map(({ name, sums }) => [name, sums.groups])).toEqual([
     ['A', 10],
-    ['B', 13],
+    ['B', 14],
     ['No ammunition', 3],
   ]);
 });
