@@ -1,7 +1,7 @@
 import { distance } from '@/core/geometry/points';
 import type { FoundHole } from '@/types/vision.types';
 import type { AnswerMap } from './answerMap';
-import { confidenceOf, DOUBTFUL_BELOW, PLAUSIBLE_FROM, REPORTED_FROM } from './confidence';
+import { DOUBTFUL_BELOW, PLAUSIBLE_FROM, REPORTED_FROM } from './confidence';
 import { CELLS_PER_BULLET, outlinesAround, type Cell } from './outlines';
 import type { Peak } from './peaks';
 import { fitOneMore } from './raggedHole';
@@ -25,9 +25,9 @@ interface Offer {
 
 function offerOf(map: AnswerMap, { cells, peaks, holes }: Opening, cellsPerHole: number): Offer | null {
   if (!holes.length) {
-    const [highest] = peaks;
-    return highest && highest.confidence >= PLAUSIBLE_FROM
-      ? { holes: [highest], confidence: highest.confidence }
+    const [surest] = peaks;
+    return surest && surest.confidence >= PLAUSIBLE_FROM
+      ? { holes: [surest], confidence: surest.confidence }
       : null;
   }
   const fit = fitOneMore(map, cells, holes, cellsPerHole);
@@ -72,16 +72,11 @@ function makeUpCount(candidates: FoundHole[], map: AnswerMap, missing: number): 
 }
 
 /**
- * Turns peaks, highest first, into holes. A shot count settles the doubtful ones, but a confident hole is
+ * Turns peaks, most certain first, into holes. A shot count settles the doubtful ones, but a confident hole is
  * never dropped for it and none is added that the picture does not support.
  */
 export function chooseHoles(peaks: Peak[], map: AnswerMap, shotsFired?: number): FoundHole[] {
-  const candidates = peaks.map(({ x, y, height }) => ({
-    x,
-    y,
-    confidence: confidenceOf(height),
-    estimated: false,
-  }));
+  const candidates = peaks.map(({ x, y, confidence }) => ({ x, y, confidence, estimated: false }));
   const likely = candidates.filter(isLikely);
   if (!shotsFired) return likely;
   if (likely.length >= shotsFired)

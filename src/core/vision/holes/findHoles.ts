@@ -45,7 +45,7 @@ export async function findHoles(
   let map = await firstLook(photo, network, area, search.onProgress);
   const peaks = (): Peak[] => findPeaks(map).filter(area.includes);
   const holeWidth = holeWidthIn(map, peaks());
-  if (holeWidth > 1) {
+  if (holeWidth !== 1) {
     area = searchAreaOf(photo, search, holeWidth);
     map = await firstLook(photo, network, area);
   }
