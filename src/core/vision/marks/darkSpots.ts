@@ -8,6 +8,8 @@ import { stripBeside } from './stripBeside';
 const SIZE_STEP = 1.3;
 /** How much lighter than its middle the surround must be. Low, since a hole can take a third of a square. */
 const LEAST_CONTRAST = 1.4;
+/** What is left of that contrast in a box that is half a step off both ways. */
+const GLANCE_CONTRAST = 1.2;
 /** In sides: a turned square's corners reach 0.71, and the white round it reaches 1. */
 const SURROUND_RADIUS = 0.92;
 /** Each stage costs more per spot than the one before, and the search for a sheet among them is cubic. */
@@ -50,29 +52,50 @@ function spotsOfSize(raster: Raster, sums: Int32Array, size: number): Spot[] {
   const bias = (LEAST_CONTRAST - 1) * NOISE_FLOOR;
   const step = Math.max(2, Math.round(size / 4));
 
+  const cornerOf = (x: number, y: number): number => (y - half) * stride + x - half;
   const spots: Spot[] = [];
-  for (let y = radius; y < height - radius; y += step) {
-    let corner = (y - half) * stride + radius - half;
-    let middle = (y * width + radius) * 4 + GREEN;
-    for (let x = radius; x < width - radius; x += step, corner += step, middle += step * 4) {
-      const sum = sums[corner]! - sums[corner + side]! - sums[corner + below]! + sums[corner + below + side]!;
-      const light = sum * gain + bias;
-      if (rgba[middle + east]! < light && rgba[middle - east]! < light) continue;
 
-      // One of the eight may fall on a staple, a hole or the backer.
-      let darkest = 255;
-      let next = 255;
-      for (let index = 0; index < 8 && next >= light; index++) {
-        const level = rgba[middle + surround[index]!]!;
-        if (level < darkest) {
-          next = darkest;
-          darkest = level;
-        } else if (level < next) next = level;
-      }
-      if (next < light) continue;
-      // Mostly the difference rather than the ratio: grey toner on white beats a black hole in cardboard.
-      const merit = (next * 0.8 + darkest * 0.2 - sum / (side * side)) / (next + 255);
-      spots.push({ x: x - half + side / 2, y: y - half + side / 2, size, merit });
+  function tryAt(x: number, y: number): void {
+    if (x >= width - radius || y >= height - radius) return;
+    const corner = cornerOf(x, y);
+    const middle = (y * width + x) * 4 + GREEN;
+    const sum = sums[corner]! - sums[corner + side]! - sums[corner + below]! + sums[corner + below + side]!;
+    const light = sum * gain + bias;
+    // One of the eight may fall on a staple, a hole or the backer.
+    let darkest = 255;
+    let next = 255;
+    for (let index = 0; index < 8 && next >= light; index++) {
+      const level = rgba[middle + surround[index]!]!;
+      if (level < darkest) {
+        next = darkest;
+        darkest = level;
+      } else if (level < next) next = level;
+    }
+    if (next < light) return;
+    // Mostly the difference rather than the ratio: grey toner on white beats a black hole in cardboard.
+    const merit = (next * 0.8 + darkest * 0.2 - sum / (side * side)) / (next + 255);
+    spots.push({ x: x - half + side / 2, y: y - half + side / 2, size, merit });
+  }
+
+  // One glance between four places rules out plain paper at all of them.
+  const first = radius + (step >> 1);
+  const leap = 2 * step;
+  const glanceGain = GLANCE_CONTRAST / (side * side);
+  const south = east * width;
+  for (let y = radius; y < height - radius; y += leap) {
+    const row = y + first - radius;
+    let corner = cornerOf(first, row);
+    let middle = (row * width + first) * 4 + GREEN;
+    for (let x = radius; x < width - radius; x += leap, corner += leap, middle += leap * 4) {
+      const light =
+        glanceGain *
+        (sums[corner]! - sums[corner + side]! - sums[corner + below]! + sums[corner + below + side]!);
+      if (rgba[middle + east]! < light && rgba[middle - east]! < light) continue;
+      if (rgba[middle + south]! < light && rgba[middle - south]! < light) continue;
+      tryAt(x, y);
+      tryAt(x + step, y);
+      tryAt(x, y + step);
+      tryAt(x + step, y + step);
     }
   }
   return spots;
