@@ -103,3 +103,19 @@ test('two to four saved targets can be compared, and a deletion can be undone', 
   await tap(page, 'Undo');
   await expect(cards(page)).toHaveCount(6);
 });
+
+test('a group whose holes and shots differ is marked, and says that verdicts leave it out', async ({
+  page,
+}) => {
+  const holes = [
+    [0, 0],
+    [1, 0],
+    [0, 1],
+  ];
+  await launchWith(page, [makeTarget({ shotsFired: 2 }, holes), makeTarget({ shotsFired: 5 }, holes)]);
+  await openTab(page, 'Targets');
+  const list = visible(page, 'targets');
+  await expect(list.getByText('2 shots not placed')).toBeVisible();
+  await list.getByText('1 extra hole').click();
+  await expect(shown(page, '3 holes marked, but 2 shots fired. It stays out of verdicts')).toBeVisible();
+});

@@ -21,18 +21,15 @@ export function ResultWarnings({ group, groups, draft }: Props): ReactElement {
   const short = useStockShortfall(groups, draft);
   const unplaced = unplacedShots(group);
   const mismatch = `${plural(shots.length, 'hole')} marked, but ${plural(shotsFired, 'shot')} fired.`;
+  const remedy = unplaced > 0 ? 'the rest are placed or marked off the paper' : 'the two agree';
   return (
     <>
       {isSample(group) && <Banner tone="accent" message="This is a sample. It is not saved." />}
       {wasUnseen && (
         <Banner tone="accent" message="This was analyzed while you were away. Check its holes and setup." />
       )}
-      {unplaced < 0 && <Banner tone="caution" message={mismatch} />}
-      {unplaced > 0 && (
-        <Banner
-          tone="caution"
-          message={`${mismatch} It stays out of verdicts until the rest are placed or marked off the paper.`}
-        />
+      {unplaced !== 0 && (
+        <Banner tone="caution" message={`${mismatch} It stays out of verdicts until ${remedy}.`} />
       )}
       {!!short && (
         <Banner

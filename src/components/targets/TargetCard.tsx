@@ -27,15 +27,16 @@ function headline({ status, metrics, distanceYd }: Target, units: Units): string
   return joinParts(...readings(metrics.groupIn, distanceYd, { ...units, mils: false }));
 }
 
-/** Also marks the groups that verdicts leave out, so that they can be found and finished. */
-function badgeOf(target: Target): string | null {
+/** Marks the groups that verdicts leave out, so that they can be found and finished. */
+function miscountOf(target: Target): string | null {
   const unplaced = unplacedShots(target);
-  return statusOf(target) ?? (unplaced > 0 ? `${plural(unplaced, 'shot')} not placed` : null);
+  if (unplaced === 0) return null;
+  return unplaced > 0 ? `${plural(unplaced, 'shot')} not placed` : plural(-unplaced, 'extra hole');
 }
 
 export function TargetCard({ target, gear, day = shotAt(target), ...card }: Props): ReactElement {
   const units = useUnits();
-  const status = badgeOf(target);
+  const status = statusOf(target) ?? miscountOf(target);
   const { shotsFired, distanceYd, distanceUnit } = target;
   const shooting =
     target.status === 'analyzed' &&

@@ -28,7 +28,7 @@ export function sizesOf(target: Target, shots: readonly Shot[]): Record<SizeMetr
   return { groupMoa, esMoa, meanRadiusMoa: meanRadiusIn && inchesToMoa(meanRadiusIn, target.distanceYd) };
 }
 
-/** Shots hidden in a ragged hole are the central ones, so a group without them looks worse than it is. */
+/** A group looks worse than it is without the central shots that a ragged hole hides, or with old holes added. */
 export function doubtAbout(target: Target): Doubt | null {
   if (!target.reviewed) return 'unreviewed';
   const unplaced = unplacedShots(target);
