@@ -28,8 +28,9 @@ function checkBundles(folder: string): void {
   };
   for (const platform of ['ios', 'android']) {
     ok(
-      fileMetadata[platform]?.assets.some(({ ext }) => ext === 'tflite'),
-      `The ${platform} bundle lacks the hole finder`,
+      fileMetadata[platform]?.assets.filter(({ ext }) => ext === 'tflite').length ===
+        readdirSync('src/assets/models').length,
+      `The ${platform} bundle lacks a network of the hole finder`,
     );
   }
 }

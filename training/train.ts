@@ -1,7 +1,7 @@
-// Makes src/assets/models/holes.tflite from nothing: npm run train -- REAL_PHOTOS
+// Makes the networks in src/assets/models from nothing: npm run train -- REAL_PHOTOS
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { Command } from 'commander';
@@ -9,7 +9,12 @@ import { Command } from 'commander';
 const WORK = path.join(__dirname, '.work');
 const ENVIRONMENT = path.join(WORK, 'env');
 const PACKAGES = ['python=3.11', 'tensorflow-cpu=2.17', 'numpy=1.26', 'ruff', 'mypy'];
-const SHIPPED_NETWORK = path.join(__dirname, '../src/assets/models/holes.tflite');
+const SHIPPED_NETWORKS = path.join(__dirname, '../src/assets/models');
+/** In this order, since the inspector learns from what the scout finds. */
+const NETWORKS = [
+  { name: 'scout', shareOfSteps: 1 / 5 },
+  { name: 'inspector', shareOfSteps: 1 },
+];
 
 interface Options {
   seed: number;
@@ -60,21 +65,34 @@ async function generateScenes(folder: string, photos: string, { seed, shards }: 
 async function train(photos: string, options: Options): Promise<void> {
   if (!existsSync(path.join(photos, 'labels.json'))) throw new Error(`There is no labels.json in ${photos}`);
   const { seed, shards, steps, out } = options;
-  const scenes = path.join(WORK, `scenes-${seed}-${shards}`);
-  const checkpoint = path.join(WORK, 'checkpoint.npz');
+  const folder = path.join(WORK, `run-${seed}-${shards}-${steps}`);
+  if (existsSync(folder)) console.log(`Going on with the unfinished run in ${folder}`);
   await setUpPython();
-  await generateScenes(scenes, photos, options);
-  await run(tool('python'), script('fit.py'), scenes, checkpoint, '--steps', steps, '--seed', seed);
-  await run(tool('python'), script('export.py'), checkpoint, out);
+  await generateScenes(folder, photos, options);
+  mkdirSync(out, { recursive: true });
+  for (const { name, shareOfSteps } of NETWORKS)
+    await run(
+      tool('python'),
+      script('fit.py'),
+      name,
+      folder,
+      '--steps',
+      Math.ceil(steps * shareOfSteps),
+      '--seed',
+      seed,
+    );
+  for (const { name } of NETWORKS) await run(tool('python'), script('export.py'), name, folder, out);
+  // Otherwise the next run would take these scenes for its own, even after the generator has changed.
+  rmSync(folder, { recursive: true });
 }
 
 new Command('train')
-  .description('Generates pictures, trains the hole network and exports it')
+  .description('Generates pictures, trains the hole finder’s two networks and exports them')
   .argument('<photos>', 'the folder of real training photos, with its labels.json')
   .option('--seed <n>', 'decides every picture and the first weights', Number, 1)
-  .option('--shards <n>', 'thousands of scenes, 130 MB each', Number, 42)
-  .option('--steps <n>', 'batches to train on', Number, 36000)
-  .option('--out <file>', 'where the network goes', SHIPPED_NETWORK)
+  .option('--shards <n>', 'thousands of scenes, 15 MB each', Number, 48)
+  .option('--steps <n>', 'batches that the inspector trains on', Number, 45000)
+  .option('--out <folder>', 'where the networks go', SHIPPED_NETWORKS)
   .action(train)
   .parseAsync()
   .catch((error: Error) => {

@@ -6,8 +6,8 @@ export interface Raster extends Size {
 
 /** An upright photo at its original size. Pixel (0, 0) spans 0 to 1 on both axes. */
 export interface Photo extends Size {
-  /** Draws the photo through a transform from photo pixels to output pixels. */
-  render(transform: Matrix, size: Size): Promise<Raster>;
+  /** Draws the photo through a transform from its pixels, from a smaller copy where one is fine enough. */
+  render(transform: Matrix, size: Size, mostEnlarged?: number): Promise<Raster>;
   close(): void;
 }
 

@@ -1,6 +1,6 @@
 import type { Canvas } from '@napi-rs/canvas';
-import sharp from 'sharp';
-import { BULLET_AT_NETWORK } from '@/core/vision/holes/network';
+import sharp, { type Kernel } from 'sharp';
+import { project, rotation } from '@/core/geometry/transform';
 import { blob, fill, flood, glow, ORIGIN, placed, type Brush } from './brush';
 import { BLACK, css, grey, vary, WHITE } from './colour';
 import type { Random } from './random';
@@ -48,7 +48,7 @@ interface Exposure {
 }
 
 const anyExposure = (random: Random): Exposure => ({
-  gain: random.chance(0.35) ? random.between(0.95, 1.2) : random.between(0.5, 1),
+  gain: random.chance(0.35) ? random.between(0.95, 1.25) : random.between(0.42, 1),
   gamma: Math.exp(random.normal(0.18)),
   warmth: random.normal(0.045),
   green: random.normal(0.02),
@@ -71,16 +71,32 @@ export function expose(
   }
 }
 
-/** Takes a square drawing through a lens, a sensor and a JPEG file, and returns RGB at the network's scale. */
-export async function photograph(random: Random, canvas: Canvas, side: number): Promise<Buffer> {
-  const bulletOnSensor = random.chance(0.18) ? random.between(7, 15) : random.between(15, 30);
-  const sensor = Math.round((side * bulletOnSensor) / BULLET_AT_NETWORK);
+/** The streak that a moving camera makes of a point. */
+function shake(random: Random): Kernel {
+  const [angle, reach] = [random.angle(), random.between(1, 2.6)];
+  const kernel = Array.from({ length: 49 }, (_, index) => {
+    const { x, y } = project(rotation(angle), { x: (index % 7) - 3, y: Math.floor(index / 7) - 3 });
+    return Math.round(100 * Math.exp(-((x / reach) ** 4) - 2 * y ** 2));
+  });
+  return { width: 7, height: 7, kernel };
+}
+
+export interface Picture {
+  jpeg: Buffer;
+  sidePx: number;
+}
+
+/** Takes a square drawing, so many bullets wide, through a lens and a sensor into a JPEG file. */
+export async function photograph(random: Random, canvas: Canvas, bullets: number): Promise<Picture> {
+  const bulletOnSensor = random.chance(0.17) ? random.between(7, 16) : random.between(16, 33);
+  const sensor = Math.round(bullets * bulletOnSensor);
   let lens = sharp(canvas.data(), { raw: { width: canvas.width, height: canvas.height, channels: 4 } })
     .removeAlpha()
     .resize(sensor, sensor, { kernel: random.pick(['linear', 'cubic', 'lanczos3'] as const) });
   if (random.chance(0.33))
     lens = lens.blur({ sigma: random.between(0.4, 0.45 + bulletOnSensor / 22), minAmplitude: 0.05 });
-  if (random.chance(0.07))
+  else if (random.chance(0.1)) lens = lens.convolve(shake(random));
+  if (random.chance(0.09))
     lens = lens.recomb([
       [0.3, 0.6, 0.1],
       [0.3, 0.6, 0.1],
@@ -89,6 +105,8 @@ export async function photograph(random: Random, canvas: Canvas, side: number): 
   const rgb = await lens.raw().toBuffer();
   expose(random, rgb, anyExposure(random));
   let processed = sharp(rgb, { raw: { width: sensor, height: sensor, channels: 3 } });
+  // A phone smooths its noise away, and fine fibres with it.
+  if (bulletOnSensor > 16 && random.chance(0.12)) processed = processed.median(3);
   if (random.chance(0.35)) {
     const edge = -random.scale(0.1, 1.2);
     processed = processed.convolve({
@@ -98,9 +116,6 @@ export async function photograph(random: Random, canvas: Canvas, side: number): 
       scale: 1,
     });
   }
-  const file = await processed.jpeg({ quality: random.whole(45, 96), optimiseCoding: false }).toBuffer();
-  return sharp(file)
-    .resize(side, side, { kernel: random.pick(['linear', 'cubic'] as const), fastShrinkOnLoad: false })
-    .raw()
-    .toBuffer();
+  const jpeg = await processed.jpeg({ quality: random.whole(50, 97), optimiseCoding: false }).toBuffer();
+  return { jpeg, sidePx: sensor };
 }

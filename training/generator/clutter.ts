@@ -1,9 +1,10 @@
 import type { Point } from '@/types/geometry.types';
 import { blob, box, disc, fill, glow, line, ORIGIN, placed, polar, ring, wander, type Brush } from './brush';
 import { BLACK, bright, cardboard, css, grey, inkColour, penColour, WHITE } from './colour';
+import { caliper, cartridge, coin, fastener, screw, staple, tool } from './hardware';
 import { anyFont, anyWords, drawHandwriting, drawLogo, drawWrittenDigits, write } from './lettering';
-import { caliper, fastener, paperEdge, paster, scrap, staple, tool, type Distractor } from './objects';
-import { drawBull, type Palette } from './prints';
+import { paperEdge, paster, scrap, tape, type Distractor } from './objects';
+import { drawBull, drawCross, type Palette } from './prints';
 import { TURN } from './random';
 
 const smallPrint: Distractor = (brush, { ink }) => {
@@ -18,7 +19,8 @@ const smallPrint: Distractor = (brush, { ink }) => {
 const largeType: Distractor = (brush, { ink }) => {
   const { random } = brush;
   const text = random.chance(0.5) ? random.pick([...'0235689OQ']) : anyWords(random, random.whole(1, 6));
-  write(brush, text, ORIGIN, random.scale(0.8, 4), anyFont(random), css(ink), random.chance(0.25));
+  const outline = random.chance(0.3) ? random.scale(0.015, 0.06) : 0;
+  write(brush, text, ORIGIN, random.scale(0.8, 4), anyFont(random), css(ink), outline);
 };
 
 // The bowl of a scoring figure is easily taken for a wipe ring around an opening.
@@ -65,6 +67,22 @@ const dots: Distractor = (brush, { ink }) => {
   });
 };
 
+// Such a disc is print when rings or hairs are centred on it, or when it is one of an even row.
+const aimingDots: Distractor = (brush, { ink }) => {
+  const { random } = brush;
+  const [radius, width] = [random.between(0.26, 0.8), random.scale(0.03, 0.25)];
+  const around = radius + random.between(0.25, 1.1);
+  const setting = random.pick(['ring', 'ring', 'hairs', 'both', 'row']);
+  const pitch = setting === 'row' ? radius + around : 2 * around + random.between(0.5, 2);
+  random.times(setting === 'row' ? 5 : 1, setting === 'row' ? 9 : 2, (index) =>
+    placed(brush, { x: index * pitch, y: 0 }, 0, () => {
+      disc(brush, ORIGIN, radius, css(ink));
+      if (setting === 'ring' || setting === 'both') ring(brush, ORIGIN, around, width, css(ink));
+      if (setting === 'hairs' || setting === 'both') drawCross(brush, 1.5 * around, width / 2, css(ink));
+    }),
+  );
+};
+
 const dashes: Distractor = (brush, { ink }) => {
   const { random } = brush;
   const width = random.scale(0.15, 0.8);
@@ -74,7 +92,7 @@ const dashes: Distractor = (brush, { ink }) => {
     brush,
     [{ x: -12, y: 0 }, ORIGIN, polar(ORIGIN, random.pick([0, TURN / 4]), 12)],
     width,
-    css(ink, random.between(0.6, 1)),
+    css(ink, random.between(0.25, 1.3)),
   );
 };
 
@@ -137,22 +155,27 @@ const DISTRACTORS: [number, Distractor][] = [
   [10, largeType],
   [13, figures],
   [13, logo],
-  [12, handwriting],
+  [16, handwriting],
   [9, bull],
   [9, dots],
+  [5, aimingDots],
   [5, circle],
   [3, code],
   [4, staple],
   [5, pinHoles],
-  [5, fastener],
+  [7, fastener],
+  [5, screw],
+  [3, tape],
   [4, paster],
-  [11, scrap],
+  [16, scrap],
   [9, tool],
-  [5, dashes],
+  [8, dashes],
   [7, scuff],
   [7, dirt],
-  [1.5, caliper],
-  [2, paperEdge],
+  [3, caliper],
+  [2, coin],
+  [3, cartridge],
+  [3, paperEdge],
 ];
 
 export function drawDistractor(brush: Brush, { paper, ink }: Palette): void {

@@ -9,6 +9,8 @@ export interface HoleStyle {
   jag: number;
   /** What shows through. */
   backer: Colour;
+  /** What shows through some holes instead, where the backer is shot away or another target hangs behind. */
+  patches: Colour | null;
   /** The darkness of the backer's own hole, or of whatever else is uneven behind the paper. */
   backerHole: number;
   shadow: { angle: number; length: number; strength: number };
@@ -20,6 +22,8 @@ export interface HoleStyle {
   cracks: { count: number; reach: number; width: number; strength: number; darkness: number };
   /** How strongly the flaps between the cracks catch the light. */
   petals: number;
+  /** How strongly the paper around the hole is dented and crumpled. */
+  bruise: number;
   /** The coating that splatter paper sheds around a hit. */
   halo: { colour: Colour; radius: number } | null;
 }
@@ -42,6 +46,7 @@ function tornStyle(random: Random, paper: Colour): HoleStyle {
     lobes: random.between(0.05, 0.28),
     jag: random.between(0.04, 0.2),
     backer: backerColour(random),
+    patches: random.chance(0.2) ? backerColour(random) : null,
     backerHole: random.chance(0.35) ? random.between(0.3, 1) : 0,
     shadow: {
       angle: random.angle(),
@@ -63,6 +68,7 @@ function tornStyle(random: Random, paper: Colour): HoleStyle {
       darkness: random.between(0.05, 0.55),
     },
     petals: random.between(0.03, 0.35),
+    bruise: random.chance(0.25) ? random.between(0.05, 0.3) : 0,
     halo: null,
   };
 }
@@ -82,6 +88,7 @@ export function holeStyle(random: Random, kind: HoleKind, paper: Colour): HoleSt
         wipe: { ...wipe, strength: wipe.strength * 0.7 },
         cracks: { ...cracks, count: random.pick([0, 0, 0, 1, 2, 9]), reach: random.between(0.52, 0.75) },
         petals: random.pick([0, random.between(0, 0.12)]),
+        bruise: 0,
         // A scanner lights a hole evenly.
         ...(random.chance(0.35) && { backerHole: 0, shadow: { ...torn.shadow, strength: 0 } }),
       };
@@ -123,6 +130,21 @@ export function holeStyle(random: Random, kind: HoleKind, paper: Colour): HoleSt
         },
       };
   }
+}
+
+/** A flat-nosed pellet through card, which is then scanned or held to the light. */
+export function pelletStyle(random: Random, paper: Colour): HoleStyle {
+  const clean = holeStyle(random, 'clean', paper);
+  return {
+    ...clean,
+    lobes: random.scale(0.015, 0.08),
+    jag: random.between(0.025, 0.09),
+    backer: random.chance(0.7) ? grey(random, 185, 275) : grey(random, 0, 40),
+    patches: null,
+    backerHole: 0,
+    shadow: { ...clean.shadow, length: 0.06, strength: random.between(0, 0.25) },
+    wipe: { ...clean.wipe, strength: clean.wipe.strength / 2 },
+  };
 }
 
 export const anyHoleKind = (random: Random, onDarkPrint: boolean): HoleKind =>

@@ -41,6 +41,15 @@ function drawHalo(brush: Brush, { centre }: Tear, { halo }: HoleStyle): void {
   fill(brush, blob(random, middle, halo.radius * random.between(0.85, 1.15), 0.14, 0.09), css(halo.colour));
 }
 
+function drawBruise(brush: Brush, { centre }: Tear, { bruise, shadow, core }: HoleStyle): void {
+  if (!bruise) return;
+  const { random } = brush;
+  const dent = blob(random, centre, random.between(0.55, 0.9), 0.15, 0.14);
+  const shaded = dent.map((point) => polar(point, shadow.angle, random.between(0.02, 0.1)));
+  fill(brush, shaded, css(BLACK, bruise * random.between(0.4, 1)));
+  fill(brush, dent, css(core, bruise * random.between(0, 3)));
+}
+
 function drawPetals(brush: Brush, { centre, cracks }: Tear, { petals, shadow, core }: HoleStyle): void {
   const { random } = brush;
   glow(brush, polar(centre, shadow.angle, 0.15), 0.85, css(BLACK, petals * random.unit()), css(BLACK, 0));
@@ -138,7 +147,7 @@ function gapsOf(random: Random, tears: Tear[], style: HoleStyle): Point[][] {
 
 function drawBacker(brush: Brush, tears: Tear[], style: HoleStyle): void {
   const { ctx, random } = brush;
-  const { backer, backerHole, shadow } = style;
+  const { backer, patches, backerHole, shadow } = style;
   const gaps = gapsOf(random, tears, style);
   ctx.save();
   trace(brush, ...gaps);
@@ -152,6 +161,15 @@ function drawBacker(brush: Brush, tears: Tear[], style: HoleStyle): void {
     ctx.fillStyle = css(backer, alpha);
     ctx.fill();
   }
+  if (patches)
+    for (const { centre } of tears.filter(() => random.chance(0.45))) {
+      const at = polar(centre, random.angle(), random.between(0.2, 0.9));
+      fill(
+        brush,
+        blob(random, at, random.between(0.4, 0.9), 0.2, 0.08),
+        css(patches, random.between(0.6, 1)),
+      );
+    }
   const drift = random.angle();
   for (const { centre, radius } of tears) {
     if (!backerHole) break;
@@ -180,9 +198,23 @@ function drawBacker(brush: Brush, tears: Tear[], style: HoleStyle): void {
 export function drawHoles(brush: Brush, centres: Point[], style: HoleStyle): void {
   if (!centres.length) return;
   const tears = centres.map((centre) => tearAt(brush.random, centre, centres, style));
-  for (const layer of [drawHalo, drawPetals, drawWipe, drawFibres])
+  for (const layer of [drawHalo, drawBruise, drawPetals, drawWipe, drawFibres])
     for (const tear of tears) layer(brush, tear, style);
   drawBacker(brush, tears, style);
+}
+
+/** Bits that were torn out of a hole, and hang folded back beside it. */
+export function drawTags(brush: Brush, centres: Point[], { core, shadow }: HoleStyle): void {
+  const { random } = brush;
+  for (const centre of [...centres, ...centres].filter(() => random.chance(0.3))) {
+    const radius = random.scale(0.12, 0.42);
+    const at = polar(centre, random.angle(), RADIUS + radius * random.between(0, 0.8));
+    const tag = blob(random, at, radius, 0.3, 0.15);
+    const shade = tag.map((point) => polar(point, shadow.angle, shadow.length / 2));
+    fill(brush, shade, css(BLACK, random.between(0.1, 0.6)));
+    fill(brush, tag, css(mix(core, BLACK, random.between(0, 0.25))));
+    line(brush, wander(random, at, random.angle(), radius, 0.5), 0.05, css(BLACK, random.between(0, 0.4)));
+  }
 }
 
 /** Shots that each overlap or touch an earlier one, and are never nearer than `closest` to any. */

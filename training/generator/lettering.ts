@@ -20,9 +20,12 @@ const FONTS = [
   ...['Sans', 'Sans-Bold', 'SansMono', 'Serif', 'Serif-BoldItalic'].map((name) =>
     register(`dejavu-fonts-ttf/ttf/DejaVu${name}.ttf`),
   ),
+  ...['300Light', '500Medium', '900Black'].map((weight) =>
+    register(`@expo-google-fonts/roboto-slab/${weight}/RobotoSlab_${weight}.ttf`),
+  ),
 ];
 const ICON_FOLDER = '@expo/vector-icons/build/vendor/react-native-vector-icons';
-const ICON_SETS = ['MaterialCommunityIcons', 'FontAwesome', 'Fontisto'].map((name) => ({
+const ICON_SETS = ['MaterialCommunityIcons', 'FontAwesome', 'Fontisto', 'Ionicons', 'Entypo'].map((name) => ({
   font: register(`${ICON_FOLDER}/Fonts/${name}.ttf`),
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   codes: Object.values<number>(require(`${ICON_FOLDER}/glyphmaps/${name}.json`)),
@@ -35,6 +38,7 @@ export const anyFont = (random: Random): string => random.pick(FONTS);
 export const anyWords = (random: Random, length: number): string =>
   Array.from({ length }, () => random.pick(LETTERS)).join('');
 
+/** With `outline`, a share of the size, the letters are traced in a line that wide instead of filled. */
 export function write(
   brush: Brush,
   text: string,
@@ -42,7 +46,7 @@ export function write(
   size: number,
   font: string,
   style: string,
-  outlined: boolean = false,
+  outline: number = 0,
 ): void {
   const { ctx } = brush;
   placed(brush, at, 0, () => {
@@ -51,8 +55,8 @@ export function write(
     ctx.textAlign = 'center';
     ctx.textBaseline = 'middle';
     ctx.fillStyle = ctx.strokeStyle = style;
-    ctx.lineWidth = 1.2;
-    if (outlined) ctx.strokeText(text, 0, 0);
+    ctx.lineWidth = outline * DRAWN_SIZE;
+    if (outline) ctx.strokeText(text, 0, 0);
     else ctx.fillText(text, 0, 0);
   });
 }
@@ -62,13 +66,15 @@ export function drawLogo(brush: Brush, at: Point, size: number, style: string): 
   write(brush, String.fromCodePoint(brush.random.pick(codes)), at, size, font, style);
 }
 
-/** Scores and dates: thin figures, each bent its own way. */
+/** Scores and dates: figures in pencil or marker, each bent its own way. */
 export function drawWrittenDigits(brush: Brush, size: number, style: string): void {
   const { ctx, random } = brush;
+  const nib = random.pick([0, random.scale(0.02, 0.13)]);
   random.times(1, 5, (place) =>
     placed(brush, { x: place * size * 0.6, y: random.normal(size / 12) }, random.normal(0.12), () => {
       ctx.transform(random.between(0.7, 1.2), random.normal(0.12), random.normal(0.2), 1, 0, 0);
-      write(brush, random.pick([...'00235668899aegoxO']), ORIGIN, size, THIN_FONT, style, random.chance(0.4));
+      const sign = random.pick([...'002335668899aegoxO']);
+      withBallpoint(brush, () => write(brush, sign, ORIGIN, size, THIN_FONT, style, nib));
     }),
   );
 }
@@ -86,6 +92,16 @@ export function drawHandwriting(brush: Brush, size: number, width: number, style
       const x = 0.28 * Math.sin((across * step) / 19 + phaseX) + (drift * step) / 19 - slant * y;
       return { x: size * (x + 0.8 * letter), y: size * y };
     });
-    line(brush, stroke, width, style);
+    withBallpoint(brush, () => line(brush, stroke, width, style));
   });
+}
+
+/** A ballpoint's ink comes unevenly, and its loops then look like the fibres around a hole. */
+function withBallpoint({ ctx, random }: Brush, draw: () => void): void {
+  ctx.save();
+  ctx.globalAlpha = random.between(0.4, 1);
+  draw();
+  ctx.setLineDash(Array.from({ length: 6 }, () => random.scale(0.08, 0.8)));
+  draw();
+  ctx.restore();
 }

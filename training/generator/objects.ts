@@ -14,8 +14,7 @@ import {
   wander,
   type Brush,
 } from './brush';
-import { BLACK, bright, cardboard, css, grey, inkColour, mix, WHITE, type Colour } from './colour';
-import { drawLogo } from './lettering';
+import { BLACK, bright, cardboard, css, grey, mix, WHITE, type Colour } from './colour';
 import type { Palette } from './prints';
 import { TURN } from './random';
 
@@ -25,30 +24,17 @@ export type Distractor = (brush: Brush, palette: Palette) => void;
 const shifted = (shape: Point[], angle: number, length: number): Point[] =>
   shape.map((point) => polar(point, angle, length));
 
-export const staple: Distractor = (brush) => {
+/** A strip of tape, with the wrinkles and glints that it gets. */
+export const tape: Distractor = (brush) => {
   const { random } = brush;
-  const length = random.between(1, 2.4);
-  box(brush, 0.04, 0.06, length, 0.14, css(BLACK, 0.4));
-  box(brush, 0, 0, length, random.between(0.07, 0.16), css(grey(random, 70, 235)));
-  for (const x of [0, length]) disc(brush, { x, y: 0.06 }, random.between(0.04, 0.13), css(BLACK, 0.7));
-};
-
-/** A thumb tack, knob or screw: smooth, and shaded on one side. */
-export const fastener: Distractor = (brush) => {
-  const { random } = brush;
-  const radius = random.between(0.3, 1.1);
-  glow(brush, { x: radius * 0.3, y: 0 }, radius * 1.3, css(BLACK, random.between(0, 0.8)), css(BLACK, 0));
-  brush.ctx.beginPath();
-  brush.ctx.roundRect(
-    -radius,
-    -radius * 0.9,
-    2 * radius,
-    radius * random.between(1.2, 2),
-    radius * random.pick([0.2, 0.4, 1]),
-  );
-  brush.ctx.fillStyle = css(random.pick([bright(random), grey(random, 90, 220), grey(random, 150, 240)]));
-  brush.ctx.fill();
-  glow(brush, { x: -radius * 0.3, y: 0 }, radius * 0.55, css(WHITE, random.between(0.4, 1)), css(WHITE, 0));
+  const [length, width] = [random.between(3, 9), random.between(1.5, 5)];
+  const colour = random.pick([WHITE, cardboard(random), bright(random), grey(random, 10, 190)]);
+  box(brush, -length / 2, -width / 2, length, width, css(colour, random.between(0.15, 1.2)));
+  random.times(0, 7, () => {
+    const wrinkle = wander(random, random.point(width / 2), random.angle(), random.scale(0.3, width), 0.2);
+    const style = css(random.pick([WHITE, WHITE, BLACK]), random.between(0.1, 0.7));
+    line(brush, wrinkle, random.scale(0.03, 0.25), style);
+  });
 };
 
 export const paster: Distractor = (brush, { paper, ink }) => {
@@ -69,7 +55,7 @@ export const paster: Distractor = (brush, { paper, ink }) => {
 /** A scrap of old target glued over a hole. Its torn white edge is what a real hole has too. */
 export const scrap: Distractor = (brush, { paper, ink }) => {
   const { ctx, random } = brush;
-  const radius = random.scale(0.8, 2.6);
+  const radius = random.scale(0.75, 2.4);
   const count = random.whole(4, 7);
   const corners = Array.from({ length: count }, (_, index) =>
     polar(ORIGIN, (TURN * (index + random.between(-0.3, 0.3))) / count, radius * random.between(0.7, 1.3)),
@@ -102,67 +88,30 @@ export const scrap: Distractor = (brush, { paper, ink }) => {
       box(brush, 0, -9, random.scale(0.1, 6), 18, style);
     }),
   );
+  random.times(0, random.pick([0, 9]), () => {
+    const crease = wander(random, random.point(radius), random.angle(), random.scale(0.3, 2), 0.4);
+    line(brush, crease, random.scale(0.03, 0.14), css(random.pick([BLACK, WHITE]), random.between(0.1, 0.5)));
+  });
   if (random.chance(0.5)) mottle(brush, random.scale(0.08, 0.6), random.between(0.1, 0.5));
   ctx.restore();
-  for (const side of sides.filter(() => random.chance(0.65)))
-    line(brush, side, random.scale(0.03, 0.15), css(mix(paper, WHITE, 0.7), random.between(0.4, 1)));
+  for (const side of sides.filter(() => random.chance(0.7))) {
+    const [width, style] = [random.scale(0.03, 0.13), css(mix(paper, WHITE, 0.7), random.between(0.4, 1))];
+    for (let step = 0; step < 8; step += 2)
+      line(brush, side.slice(step, step + 3), width * random.scale(0.4, 1.8), style);
+  }
 };
 
-/** A made thing, lying on the paper or printed on it: blocks, knobs and highlights of about a bullet's size. */
-export function drawMechanism(brush: Brush, shade: () => Colour): void {
-  const { ctx, random } = brush;
-  const spread = random.scale(0.5, 3);
-  random.times(3, 14, (layer) =>
-    placed(brush, random.point(spread), random.chance(0.7) ? 0 : random.angle(), () => {
-      const largest = 5 / (1 + layer * 0.4);
-      if (random.chance(0.25)) return drawLogo(brush, ORIGIN, random.scale(1.5, 1.8 + largest), css(shade()));
-      const [width, height] = [random.scale(0.15, largest), random.scale(0.3, largest)];
-      ctx.beginPath();
-      ctx.roundRect(-width / 2, -height / 2, width, height, Math.min(width, height) * random.between(0, 0.3));
-      const gradient = ctx.createLinearGradient(-width / 2, 0, width / 2, 0);
-      const colour = shade();
-      gradient.addColorStop(0, css(colour));
-      gradient.addColorStop(1, css(mix(colour, shade(), random.unit())));
-      ctx.fillStyle = gradient;
-      ctx.fill();
-      ctx.lineWidth = random.scale(0.04, 0.2);
-      ctx.strokeStyle = css(shade());
-      if (random.chance(0.4)) ctx.stroke();
-    }),
-  );
-}
-
-export const tool: Distractor = (brush) => {
-  const tint = inkColour(brush.random);
-  drawMechanism(brush, () => mix(grey(brush.random, 20, 250), tint, 0.2));
-};
-
-/** A ruler, or the beam, jaw and thumb screw of a caliper. */
-export const caliper: Distractor = (brush) => {
-  const { random } = brush;
-  const metal = grey(random, 120, 235);
-  const width = random.between(1.5, 3);
-  box(brush, 0.15, 0.15, 30, width, css(BLACK, 0.35));
-  box(brush, 2.8, width, 0.4, 0.5, css(mix(metal, BLACK, 0.5)));
-  box(
-    brush,
-    2.5,
-    width + 0.3,
-    random.between(0.8, 1.3),
-    random.between(0.5, 0.9),
-    css(mix(metal, BLACK, 0.2)),
-  );
-  box(brush, 0, 0, 30, width, css(metal));
-  fill(brush, [ORIGIN, { x: 0, y: -4 }, { x: 0.7, y: -3 }, { x: 1.2, y: 0.1 }], css(metal));
-  for (let tick = 0; tick < 60; tick++)
-    box(brush, 1 + tick * 0.2, 0, 0.04, tick % 5 ? 0.3 : 0.5, css(BLACK, 0.8));
-};
-
-/** The edge or corner of the paper, with what lies behind it. */
+/** The edge of the paper, with what lies behind it, and now and then the holes punched to hang or file it. */
 export const paperEdge: Distractor = (brush) => {
   const { random } = brush;
   const edge = wander(random, { x: -15, y: 0 }, 0, random.between(15, 30), random.pick([0, 0.1]));
   const colour = random.pick([cardboard(random), grey(random, 0, 230), WHITE]);
   fill(brush, [...edge, { x: 25, y: 25 }, { x: -15, y: 25 }], css(colour));
   line(brush, edge, random.scale(0.04, 0.3), css(BLACK, random.between(0, 0.6)));
+  if (random.chance(0.5)) return;
+  const radius = random.between(0.3, 0.65);
+  for (const punched of shifted(edge, -TURN / 4, radius + random.between(0.3, 0.9))) {
+    disc(brush, punched, radius, css(mix(colour, BLACK, random.between(0, 0.6))));
+    disc(brush, polar(punched, 1, 0.04), radius - 0.04, css(colour));
+  }
 };

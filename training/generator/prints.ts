@@ -1,24 +1,7 @@
-import type { Image } from '@napi-rs/canvas';
 import type { Point } from '@/types/geometry.types';
-import {
-  blob,
-  box,
-  disc,
-  fill,
-  flood,
-  glow,
-  line,
-  mottle,
-  ORIGIN,
-  placed,
-  polar,
-  ring,
-  wander,
-} from './brush';
-import type { Brush } from './brush';
-import { bright, css, grey, inkColour, mix, vary, type Colour } from './colour';
+import { box, disc, line, ORIGIN, placed, polar, ring, type Brush } from './brush';
+import { bright, css, inkColour, mix, type Colour } from './colour';
 import { anyFont, write } from './lettering';
-import { drawMechanism } from './objects';
 import { TURN } from './random';
 
 export interface Palette {
@@ -93,7 +76,7 @@ export function drawScoringRings(brush: Brush, { paper, ink }: Palette): void {
   });
 }
 
-function drawCross(brush: Brush, arm: number, width: number, style: string): void {
+export function drawCross(brush: Brush, arm: number, width: number, style: string): void {
   box(brush, -arm, -width / 2, 2 * arm, width, style);
   box(brush, -width / 2, -arm, width, 2 * arm, style);
 }
@@ -118,56 +101,6 @@ export function drawBull(brush: Brush, at: Point, radius: number, { paper, ink }
         css(random.pick([ink, paper])),
       );
   });
-}
-
-/** A printed photograph or silhouette: soft shapes, folds and details, mostly dark. */
-export function drawPicture(brush: Brush, photos: Image[]): void {
-  const { ctx, random, reach } = brush;
-  const tone = vary(random, grey(random, 25, 120), 5);
-  const shade = (): Colour => mix(tone, grey(random, 0, 255), random.scale(0.12, 1));
-  flood(brush, css(tone));
-  if (photos.length && random.chance(0.3)) {
-    placed(brush, ORIGIN, random.angle(), () => {
-      ctx.globalAlpha = random.between(0.3, 1);
-      ctx.drawImage(random.pick(photos), -1.6 * reach, -1.6 * reach, 3.2 * reach, 3.2 * reach);
-    });
-    return;
-  }
-  const busy = random.chance(0.7);
-  random.times(0, busy ? 9 : 2, () => {
-    const colour = shade();
-    const shape = blob(random, random.point(reach * 1.2), random.scale(1.3, 7), 0.3, 0.015);
-    fill(brush, shape, css(colour, random.between(0.4, 1)));
-    line(brush, shape, random.scale(0.1, 0.7), css(colour, 0.3));
-  });
-  random.times(2, busy ? 45 : 8, () =>
-    placed(brush, random.point(reach), random.angle(), () => {
-      const colour = shade();
-      ctx.scale(random.scale(1, 7), 1);
-      glow(brush, ORIGIN, random.scale(0.15, 2), css(colour, random.between(0.2, 0.9)), css(colour, 0));
-    }),
-  );
-  random.times(0, busy ? 12 : 2, () => {
-    const fold = wander(random, random.point(reach), random.angle(), random.scale(0.6, 8), 0.4);
-    line(brush, fold, random.scale(0.04, 0.5), css(shade(), random.between(0.2, 0.8)));
-  });
-  random.times(0, busy ? 3 : 0, () =>
-    placed(brush, random.point(reach), random.angle(), () =>
-      drawMechanism(brush, () => mix(tone, grey(random, 0, 255), random.unit())),
-    ),
-  );
-  // Glints, and the ribs of knitted cloth.
-  random.times(0, busy ? 5 : 1, () =>
-    placed(brush, random.point(reach), random.angle(), () => {
-      const colour = grey(random, 130, 255);
-      ctx.scale(random.scale(1, 2.5), 1);
-      const radius = random.scale(0.12, 0.6);
-      random.times(1, random.pick([1, 1, 14]), (rib) =>
-        glow(brush, { x: 0, y: rib * radius * 2 }, radius, css(colour, 0.8), css(colour, 0)),
-      );
-    }),
-  );
-  mottle(brush, random.scale(0.1, 1), random.between(0, 0.3), random.scale(1, 8));
 }
 
 export function drawBlocks(brush: Brush): void {

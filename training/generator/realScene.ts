@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { chain, project, rotation, scaling, translation } from '@/core/geometry/transform';
-import { BULLET_AT_NETWORK } from '@/core/vision/holes/network';
+import { INSPECTOR } from '@/core/vision/holes/network';
 import type { Point, Size } from '@/types/geometry.types';
 import type { Random } from './random';
 import { SCENE_SIDE, type Scene } from './scene';
@@ -27,9 +27,9 @@ export async function readBoxedPhotos(folder: string): Promise<BoxedPhoto[]> {
 
 const median = (values: number[]): number => [...values].sort((a, b) => a - b)[values.length >> 1] ?? NaN;
 
-/** A piece of a real photo, stretched so that its holes are about round and of the network's size. */
+/** A piece of a real photo, stretched so that its holes are about round and of the inspector's size. */
 export async function cutScene(random: Random, { holes }: BoxedPhoto, image: Image): Promise<Scene> {
-  const bulletPx = BULLET_AT_NETWORK * Math.exp(random.normal(0.1));
+  const bulletPx = INSPECTOR.bulletPx * Math.exp(random.normal(0.1));
   const boxPx = bulletPx / BULLET_PER_BOX;
   const middle = random.chance(0.65)
     ? random.pick(holes)
@@ -49,12 +49,12 @@ export async function cutScene(random: Random, { holes }: BoxedPhoto, image: Ima
   const [a, c, e, b, d, f] = chain(view, scaling(2));
   ctx.setTransform(a, b, c, d, e, f);
   ctx.drawImage(image, 0, 0);
-  const rgb = await sharp(canvas.data(), { raw: { width: side, height: side, channels: 4 } })
+  const jpeg = await sharp(canvas.data(), { raw: { width: side, height: side, channels: 4 } })
     .removeAlpha()
     .resize(SCENE_SIDE, SCENE_SIDE, { kernel: 'cubic' })
-    .raw()
+    .jpeg({ quality: 95 })
     .toBuffer();
-  return { rgb, shots: holes.map((hole) => project(view, hole)), bulletPx };
+  return { jpeg, sidePx: SCENE_SIDE, shots: holes.map((hole) => project(view, hole)), bulletPx };
 }
 
 /** A square of a photo that holds no hole, to stand in for any printed picture or cluttered ground. */

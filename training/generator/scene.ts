@@ -2,25 +2,26 @@ import { createCanvas, type Image } from '@napi-rs/canvas';
 import { distance } from '@/core/geometry/points';
 import { chain, project, rotation, scaling, translation } from '@/core/geometry/transform';
 import { describeSheet } from '@/core/sheets/describeSheet';
-import { BULLET_AT_NETWORK } from '@/core/vision/holes/network';
+import { INSPECTOR } from '@/core/vision/holes/network';
 import type { Matrix, Point } from '@/types/geometry.types';
 import { paperSchema, sheetFormatSchema } from '@/types/sheet.types';
 import { flood, mottle, placed, type Brush } from './brush';
-import { drawLighting, photograph } from './camera';
+import { drawLighting, photograph, type Picture } from './camera';
 import { drawDistractor, markWithPen } from './clutter';
 import { css, inkColour, mix, paperColour } from './colour';
-import { chainOfShots, drawHoles } from './holes';
-import { anyHoleKind, holeStyle } from './holeStyle';
-import { drawBlocks, drawBull, drawGrid, drawPicture, drawScoringRings, type Palette } from './prints';
+import { drawFlecks, drawPhoto, drawPimples, drawSurroundings, wearPrint } from './grounds';
+import { chainOfShots, drawHoles, drawTags } from './holes';
+import { anyHoleKind, holeStyle, pelletStyle } from './holeStyle';
+import { drawPicture } from './picture';
+import { drawBlocks, drawBull, drawGrid, drawScoringRings, type Palette } from './prints';
 import type { Random } from './random';
 import { drawSheet } from './sheet';
 
-export const SCENE_SIDE = 192;
-const OVERSAMPLING = 1.75;
+export const SCENE_SIDE = 288;
+const OVERSAMPLING = 1.375;
 
-/** A square of RGB at the network's scale, with the centre of each shot. */
-export interface Scene {
-  rgb: Uint8Array;
+/** Shots and bullet are measured as if the picture were `SCENE_SIDE` wide, which is the inspector's scale. */
+export interface Scene extends Picture {
   shots: Point[];
   bulletPx: number;
 }
@@ -52,13 +53,13 @@ const PRINTS: [weight: number, print: { draw: Print; dark: boolean }][] = [
   [8, { draw: ownSheet, dark: false }],
   [8, { draw: drawBlocks, dark: false }],
   [9, { draw: solid, dark: true }],
-  [19, { draw: (brush, _, photos) => drawPicture(brush, photos), dark: true }],
+  [7, { draw: (brush, _, photos) => drawPhoto(brush, photos), dark: false }],
+  [17, { draw: (brush, _, photos) => drawPicture(brush, photos), dark: true }],
 ];
 
 function scatterShots({ random, reach }: Brush, tight: boolean): Point[] {
   const shots: Point[] = [];
-  if (!tight && random.chance(0.1)) return shots;
-  random.times(tight ? 5 : 3, 10, () => {
+  random.times(tight ? 6 : 3, tight ? 12 : 9, () => {
     const count = tight
       ? random.pick([1, 2, 3, 3, 4, 5, 5, 5, 5, 6, 8])
       : random.weighted([
@@ -68,7 +69,7 @@ function scatterShots({ random, reach }: Brush, tight: boolean): Point[] {
         ]);
     const group = chainOfShots(
       random,
-      random.point(reach * 0.85),
+      random.point(reach * 0.8),
       count,
       tight ? 0.38 : 0.55,
       tight ? 0.95 : 1.4,
@@ -84,8 +85,8 @@ function viewOf(random: Random, careless: number): { view: Matrix; bulletPx: num
   const sizeError = random.chance(careless)
     ? random.scale(0.72, 1.35)
     : Math.exp(random.normal(0.015 + careless / 7));
-  const bulletPx = BULLET_AT_NETWORK * sizeError;
-  const squash = Math.exp(random.normal(random.chance(careless) ? 0.11 : 0.025));
+  const bulletPx = INSPECTOR.bulletPx * sizeError;
+  const squash = Math.exp(random.normal(random.chance(careless) ? 0.13 : 0.025));
   const tiltAxis = random.angle();
   const view = chain(
     rotation((random.chance(0.7) ? random.normal(0.05) : random.angle()) - tiltAxis),
@@ -97,9 +98,10 @@ function viewOf(random: Random, careless: number): { view: Matrix; bulletPx: num
 }
 
 export async function generateScene(random: Random, photos: Image[]): Promise<Scene> {
-  const tight = random.chance(0.2);
+  const offTarget = random.chance(0.08);
+  const tight = !offTarget && random.chance(0.25);
   // The shots in a ragged hole can be told apart only when the bullet's size is about right.
-  const { view, bulletPx } = viewOf(random, tight ? 0.08 : 0.3);
+  const { view, bulletPx } = viewOf(random, tight ? 0.06 : 0.3);
   const canvas = createCanvas(SCENE_SIDE * OVERSAMPLING, SCENE_SIDE * OVERSAMPLING);
   const ctx = canvas.getContext('2d');
   const [a, c, e, b, d, f] = chain(view, scaling(OVERSAMPLING));
@@ -108,17 +110,26 @@ export async function generateScene(random: Random, photos: Image[]): Promise<Sc
   const brush = { ctx, random, reach: SCENE_SIDE / 2 / bulletPx };
   const palette = { paper: paperColour(random), ink: inkColour(random) };
   const print = random.weighted(PRINTS);
-  const shots = scatterShots(brush, tight);
+  const shots = offTarget ? [] : scatterShots(brush, tight);
 
   flood(brush, css(palette.paper));
-  print.draw(brush, palette, photos);
-  random.times(1, tight ? 4 : random.pick([4, 10, 20]), () => drawDistractor(brush, palette));
+  if (offTarget) drawSurroundings(brush, photos);
+  else print.draw(brush, palette, photos);
+  random.times(1, tight ? 4 : random.pick([8, 16, 24]), () => drawDistractor(brush, palette));
+  if (random.chance(0.2)) wearPrint(brush, (opacity) => css(palette.paper, opacity));
+  if (random.chance(0.25)) drawFlecks(brush);
+  if (random.chance(0.1)) drawPimples(brush);
   if (random.chance(0.1)) markWithPen(brush, shots);
-  drawHoles(brush, shots, holeStyle(random, anyHoleKind(random, print.dark), palette.paper));
+  const style =
+    print.draw === drawScoringRings && random.chance(0.16)
+      ? pelletStyle(random, palette.paper)
+      : holeStyle(random, anyHoleKind(random, print.dark), palette.paper);
+  drawHoles(brush, shots, style);
+  if (random.chance(0.15)) drawTags(brush, shots, style);
   if (random.chance(0.6))
     mottle(brush, random.scale(0.05, 0.3), random.scale(0.04, 0.3), random.pick([1, 1, 6]));
   drawLighting(brush);
 
-  const rgb = await photograph(random, canvas, SCENE_SIDE);
-  return { rgb, shots: shots.map((shot) => project(view, shot)), bulletPx };
+  const picture = await photograph(random, canvas, SCENE_SIDE / INSPECTOR.bulletPx);
+  return { ...picture, shots: shots.map((shot) => project(view, shot)), bulletPx };
 }

@@ -29,6 +29,7 @@ export const RIFLE_HOLES: HoleStyle = {
   lobes: 0.07,
   jag: 0.09,
   backer: [42, 32, 25],
+  patches: null,
   backerHole: 0,
   shadow: { angle: 1, length: 0.15, strength: 0.6 },
   wipe: { colour: [62, 62, 66], strength: 0.8, patchiness: 0.45 },
@@ -36,6 +37,7 @@ export const RIFLE_HOLES: HoleStyle = {
   rim: 0.4,
   cracks: { count: 8, reach: 0.6, width: 0.025, strength: 0.6, darkness: 0.35 },
   petals: 0.08,
+  bruise: 0,
   halo: null,
 };
 

@@ -1,36 +1,33 @@
-"""Writes a checkpoint as a TensorFlow Lite file that takes one tile of RGBA bytes."""
+"""Writes a checkpoint as a TensorFlow Lite file that takes one square of RGBA bytes."""
 
 import argparse
+from importlib import import_module
 from pathlib import Path
 
 import numpy as np
 import tensorflow as tf
-from model import LAYERS, NORM_EPSILON, logits
-
-TILE = 256
+from layers import folded
 
 
-def to_tflite(weights: dict[str, np.ndarray]) -> bytes:
-    def convolve(name: str, features: tf.Tensor) -> tf.Tensor:
-        scale = weights[f"{name}.scale"] / np.sqrt(weights[f"{name}.variance"] + NORM_EPSILON)
-        kernel = weights[f"{name}.kernel"] * scale
-        if name == "stem":
-            # Zero weights for alpha cost less than cutting the channel out.
-            kernel = np.pad(kernel, ((0, 0), (0, 0), (0, 1), (0, 0)))
-        shift = weights[f"{name}.shift"] - weights[f"{name}.mean"] * scale
-        return tf.nn.bias_add(tf.nn.conv2d(features, kernel, LAYERS[name][1], "SAME"), shift)
+def export(name: str, folder: Path, out: Path) -> None:
+    network = import_module(name)
+    convolve = folded(network.LAYERS, dict(np.load(folder / f"{name}.npz")))
+    side = network.SHIPPED_SIDE
 
-    @tf.function(input_signature=[tf.TensorSpec((1, TILE, TILE, 4), tf.uint8, "rgba")])
-    def find(rgba: tf.Tensor) -> tf.Tensor:
-        pixels = tf.cast(rgba, tf.float32) * (1 / 127.5) - 1
-        return tf.sigmoid(logits(pixels, convolve, (weights["head.weights"], weights["head.shift"])))
+    @tf.function(input_signature=[tf.TensorSpec((1, side, side, 4), tf.uint8, "rgba")])
+    def answer(rgba: tf.Tensor) -> tf.Tensor:
+        return network.answers(network.logits(tf.cast(rgba, tf.float32) * (1 / 127.5) - 1, convolve))
 
-    return bytes(tf.lite.TFLiteConverter.from_concrete_functions([find.get_concrete_function()], find).convert())
+    converter = tf.lite.TFLiteConverter.from_concrete_functions([answer.get_concrete_function()], answer)
+    # Half-precision weights halve the file. The runtimes widen them as they load.
+    converter.optimizations = [tf.lite.Optimize.DEFAULT]
+    converter.target_spec.supported_types = [tf.float16]
+    (out / f"{name}.tflite").write_bytes(converter.convert())
 
 
 if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("checkpoint", type=Path)
+    parser.add_argument("name", choices=["scout", "inspector"])
+    parser.add_argument("folder", type=Path)
     parser.add_argument("out", type=Path)
-    arguments = parser.parse_args()
-    arguments.out.write_bytes(to_tflite(dict(np.load(arguments.checkpoint))))
+    export(**vars(parser.parse_args()))

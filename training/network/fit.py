@@ -1,91 +1,96 @@
-"""Trains the hole network on a folder of scenes and writes a checkpoint."""
+"""Trains one of the two networks on a folder of scenes. It keeps its checkpoint there, and goes on from it."""
 
 import argparse
 import time
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from pathlib import Path
+from types import ModuleType
 
+import inspector
 import numpy as np
+import scout
 import tensorflow as tf
-from model import initial_weights, training_logits
+from layers import Weights, folded, in_training, initial_weights
+from lessons import Anywhere, ScoutsLeads
 from optimiser import Optimiser
-from patches import Place, any_place, cut_batch, open_shards
+from scenes import Patch, cut_batch, plan_batch, read_scenes
 
-BATCH = 32
 # Parts of a batch run side by side, which uses the cores better than sharing each small operation.
 PARTS = 4
+PART_SIZE = 12
 WARM_UP_STEPS = 100
-REPORT_EVERY = 500
-COVER_WEIGHT = 0.04
-# Real photos hold far more clutter for each hole than scenes do, so a peak away from any hole costs extra.
-STRAY_WEIGHT = 1.5
-# Patches with a stray peak this high are shown again later, and fill up to this much of a batch.
-STRAY_PEAK = 0.25
-REPEATS = 6
-REPEAT_DELAY = 600
-# A hole that the patch cuts through cannot be judged, so the outermost cells are not scored.
-EDGE_CELLS = 2
+STEPS_PER_CHECKPOINT = 500
+# From here on the running norms are used, as they will be when shipped. Those of one part are noisy.
+NORMS_FIXED_FROM = 0.8
 
 
-def judge(logits: tf.Tensor, answers: tf.Tensor) -> tuple[tf.Tensor, tf.Tensor]:
-    """Returns the losses for centres and for cover, and each patch's highest peak away from any hole."""
-    inner = slice(EDGE_CELLS, -EDGE_CELLS)
-    logits, answers = logits[:, inner, inner], answers[:, inner, inner]
-    entropy = tf.nn.sigmoid_cross_entropy_with_logits(answers, logits)
-    peaks = tf.sigmoid(logits[..., 0])
-    away = 1 - answers[..., 1]
-    # Weighting by the error keeps the many easy cells from drowning the few hard ones.
-    centre = entropy[..., 0] * tf.abs(peaks - answers[..., 0]) * (1 + STRAY_WEIGHT * away)
-    losses = 1000 * tf.stack([tf.reduce_mean(centre), COVER_WEIGHT * tf.reduce_mean(entropy[..., 1])])
-    return losses, tf.reduce_max(peaks * away, axis=(1, 2))
+def learner(network: ModuleType, weights: Weights, optimiser: Optimiser) -> Callable[..., tuple[tf.Tensor, tf.Tensor]]:
+    """One step of training. It returns the losses, and the highest answer near the middle of each patch."""
 
-
-def fit(scenes: Path, out: Path, steps: int, peak_rate: float, seed: int, start: Path | None) -> None:
-    random = np.random.default_rng(seed)
-    weights = initial_weights(random)
-    for name, value in np.load(start).items() if start else ():
-        weights[name].assign(value)
-    optimiser = Optimiser(weights)
-
-    @tf.function
-    def learn(rgb: tf.Tensor, answers: tf.Tensor, colours: tf.Tensor, rate: tf.Tensor) -> tuple[tf.Tensor, tf.Tensor]:
-        recoloured = tf.reshape(tf.reshape(tf.cast(rgb, tf.float32), (BATCH, -1, 3)) @ (colours / 127.5), rgb.shape)
-        pixels = tf.clip_by_value(recoloured - 1, -1, 1)
+    def learn(parts: list[Patch], rate: tf.Tensor, norms_fixed: bool) -> tuple[tf.Tensor, tf.Tensor]:
+        losses, peaks = [], []
         with tf.GradientTape() as tape:
-            parts = [training_logits(weights, part, index == 0) for index, part in enumerate(tf.split(pixels, PARTS))]
-            loss, strays = judge(tf.concat(parts, 0), tf.cast(answers, tf.float32) / 255)
+            for index, part in enumerate(parts):
+                pixels, shots = cut_batch(part, network.PATCH, network.SHRINK, transposed=index % 2 == 1)
+                convolver = folded if norms_fixed else partial(in_training, track_norms=index == 0)
+                raw = network.logits(pixels, convolver(network.LAYERS, weights))
+                losses.append(network.losses(raw, shots, part.bullet))
+                peaks.append(tf.sigmoid(tf.reduce_max(raw[:, 4:-4, 4:-4, 0], (1, 2))))
+            loss = 1000 / PARTS * tf.add_n(losses)
         optimiser.apply(tape.gradient(loss, optimiser.weights), rate)
-        return loss, strays
+        return loss, tf.concat(peaks, 0)
 
-    repeats: list[Place] = []
-    began = time.monotonic()
-    for first in range(0, steps, REPORT_EVERY):
-        shards = open_shards(scenes)
-        seen = []
-        for step in range(first, min(steps, first + REPORT_EVERY)):
-            rate = peak_rate * min((step + 1) / WARM_UP_STEPS, 1, (steps - step) / (0.8 * steps))
-            due = min(REPEATS, len(repeats) - REPEAT_DELAY)
-            places = [repeats.pop(random.integers(len(repeats))) for _ in range(due)]
-            places += [any_place(shards, random) for _ in range(BATCH - len(places))]
-            loss, strays = learn(*cut_batch(places, random), tf.constant(rate, tf.float32))
-            repeats += [place for place, stray in zip(places, strays.numpy(), strict=True) if stray > STRAY_PEAK]
-            seen.append(loss.numpy())
-        centre, cover = np.mean(seen, axis=0)
-        print(
-            f"step {step + 1}/{steps}  centre {centre:.3f}  cover {cover:.3f}  {time.monotonic() - began:.0f} s",
-            flush=True,
-        )
-        np.savez(out, **{name: weight.numpy() for name, weight in weights.items()})
+    return tf.function(learn)
+
+
+def fit(name: str, folder: Path, steps: int, peak_rate: float, seed: int) -> None:
+    network = {"scout": scout, "inspector": inspector}[name]
+    lessons = (Anywhere if network is scout else ScoutsLeads)(read_scenes(folder), folder)
+    weights = initial_weights(network.LAYERS, np.random.default_rng(seed))
+    optimiser = Optimiser(weights)
+    learn = learner(network, weights, optimiser)
+
+    done = tf.Variable(0)
+    state = weights | optimiser.state() | {"done": done}
+    checkpoint = folder / f"{name}.npz"
+    if checkpoint.exists():
+        saved = np.load(checkpoint)
+        lessons.weights = saved["lessons"]
+        for key, variable in state.items():
+            variable.assign(saved[key])
+
+    for first in range(int(done), steps, STEPS_PER_CHECKPOINT):
+        began, last = time.monotonic(), min(steps, first + STEPS_PER_CHECKPOINT)
+        # Seeded afresh, so that a run that was stopped goes on as it would have.
+        random = np.random.default_rng([seed, first])
+        places = lessons.draw((last - first) * PARTS * PART_SIZE, random)
+        results = []
+        with ThreadPoolExecutor(1) as planner:
+            plan = partial(plan_batch, side=network.PATCH, random=random)
+            parts = planner.map(plan, (places[at : at + PART_SIZE] for at in range(0, len(places), PART_SIZE)))
+            for step in range(first, last):
+                rate = peak_rate * min((step + 1) / WARM_UP_STEPS, 1, (steps - step) / (0.9 * steps))
+                batch = [next(parts) for _ in range(PARTS)]
+                results.append(learn(batch, tf.constant(rate, tf.float32), step >= NORMS_FIXED_FROM * steps))
+        losses, peaks = zip(*results, strict=True)
+        lessons.review(np.concatenate(peaks))
+        done.assign(last)
+        unfinished = checkpoint.with_suffix(".part.npz")
+        np.savez(unfinished, lessons=lessons.weights, **{key: variable.numpy() for key, variable in state.items()})
+        unfinished.replace(checkpoint)
+        seconds = time.monotonic() - began
+        print(f"{name}: step {last}/{steps}  losses {np.mean(losses, 0).round(2)}  {seconds:.0f} s", flush=True)
 
 
 if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("scenes", type=Path)
-    parser.add_argument("out", type=Path)
+    parser.add_argument("name", choices=["scout", "inspector"])
+    parser.add_argument("folder", type=Path)
     parser.add_argument("--steps", type=int, required=True)
-    parser.add_argument("--rate", type=float, default=0.02)
+    parser.add_argument("--rate", dest="peak_rate", type=float, default=0.015)
     parser.add_argument("--seed", type=int, default=1)
-    parser.add_argument("--start", type=Path, help="a checkpoint to go on from")
-    arguments = parser.parse_args()
     tf.config.threading.set_intra_op_parallelism_threads(1)
     tf.config.threading.set_inter_op_parallelism_threads(PARTS)
-    fit(arguments.scenes, arguments.out, arguments.steps, arguments.rate, arguments.seed, arguments.start)
+    fit(**vars(parser.parse_args()))

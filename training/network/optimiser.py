@@ -1,7 +1,7 @@
 """Muon (momentum, made orthogonal) for the inner kernels and Adam for the few other weights."""
 
 import tensorflow as tf
-from model import Weights
+from layers import Weights
 
 MOMENTUM = 0.92
 SQUARES_MOMENTUM = 0.99
@@ -24,6 +24,10 @@ class Optimiser:
         self.weights = {name: value for name, value in weights.items() if not name.endswith(("mean", "variance"))}
         self.velocity = {name: tf.Variable(tf.zeros_like(value)) for name, value in self.weights.items()}
         self.squares = {name: tf.Variable(tf.zeros_like(value)) for name, value in self.weights.items()}
+
+    def state(self) -> Weights:
+        parts = {"velocity": self.velocity, "squares": self.squares}
+        return {f"{name}.{part}": value for part, values in parts.items() for name, value in values.items()}
 
     def apply(self, gradients: dict[str, tf.Tensor], rate: tf.Tensor) -> None:
         for name, weight in self.weights.items():

@@ -6,7 +6,7 @@ import { checkFileSize, checkPicture } from '@/core/photo/checkPicture';
 import { assignToBulls } from '@/core/sheets/assignToBulls';
 import { findHoles } from '@/core/vision/holes/findHoles';
 import { openPhoto } from '@/services/photo/openPhoto.node';
-import { loadHoleNetwork } from '@/services/vision/holeNetwork.node';
+import { loadHoleNetworks } from '@/services/vision/holeNetworks.node';
 import type { Point } from '@/types/geometry.types';
 import type { Target, TargetMetrics } from '@/types/target.types';
 import type { FoundHole, Photo } from '@/types/vision.types';
@@ -45,7 +45,7 @@ async function readPhoto(path: string): Promise<Photo> {
 async function holesOf(job: Job, scale: Scale, photo: () => Promise<Photo>): Promise<Hole[]> {
   const onSheet = (point: Point): Point => project(scale.photoToSheet, point);
   if (job.holes) return job.holes.map(onSheet);
-  const holes = await findHoles(await photo(), await loadHoleNetwork(), {
+  const holes = await findHoles(await photo(), await loadHoleNetworks(), {
     photoToSheet: scale.photoToSheet,
     bulletPx: job.bulletDiameterIn * scale.pxPerInch,
     region: job.region?.map(onSheet) ?? scale.region,
@@ -74,7 +74,7 @@ function groupsOf(job: Job, { aims, photoToSheet, pxPerInch }: Scale, holes: Hol
 }
 
 export async function runJob(job: Job): Promise<{ result: JobResult; scale: Scale }> {
-  if (!job.holes) await loadHoleNetwork();
+  if (!job.holes) await loadHoleNetworks();
   const start = performance.now();
   let opened: Photo | undefined;
   const photo = async (): Promise<Photo> => (opened ??= await readPhoto(job.photo ?? ''));

@@ -56,9 +56,9 @@ export function layeredPhoto<Image>(decoder: PhotoDecoder<Image>, painter: Paint
   return {
     width,
     height,
-    async render(transform, size) {
+    async render(transform, size, mostEnlarged = MOST_ENLARGED) {
       const middle = project(invert(transform), { x: size.width / 2, y: size.height / 2 });
-      const image = await copyAt(largestShrinkUpTo(MOST_ENLARGED / scaleAt(transform, middle)));
+      const image = await copyAt(largestShrinkUpTo(mostEnlarged / scaleAt(transform, middle)));
       const from = painter.sizeOf(image);
       return painter.draw(image, chain(scaling(width / from.width, height / from.height), transform), size);
     },

@@ -3,12 +3,11 @@ import { changeLoads } from '@/core/worksheet/bulls';
 import { withSheetReading } from '@/core/worksheet/calibration';
 import { joinTargets } from '@/core/worksheet/groups';
 import { withProgress } from '@/core/worksheet/newWorksheet';
-import { searchSheet } from '@/core/worksheet/searchSheet';
-import { withFoundHoles } from '@/core/worksheet/shots';
+import { surveySheet, withSurvey } from '@/core/worksheet/searchSheet';
 import { selectTargets } from '@/services/storage/liveTargets';
 import { findRecord } from '@/services/storage/rows';
 import { store, transact } from '@/services/storage/store';
-import { loadHoleNetwork } from '@/services/vision/holeNetwork';
+import { loadHoleNetworks } from '@/services/vision/holeNetworks';
 import type { Settings } from '@/types/settings.types';
 import type { Worksheet } from '@/types/target.types';
 import { openSheetPhoto } from './sheetPhoto';
@@ -20,7 +19,7 @@ async function withHoles(draft: Worksheet, printScale: number): Promise<Workshee
     const sought = draft.progress.marks !== 'unsought' || draft.calibrated !== null;
     const sheet = sought ? draft : withSheetReading(draft, await findSheet(photo), printScale);
     if (sheet.pxPerInch === null || sheet.progress.searched) return sheet;
-    return withFoundHoles(sheet, await searchSheet(photo, await loadHoleNetwork(), sheet));
+    return withSurvey(sheet, await surveySheet(photo, await loadHoleNetworks(), sheet));
   } finally {
     photo.close();
   }

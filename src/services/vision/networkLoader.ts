@@ -1,27 +1,29 @@
-import { TILE_PX, type HoleNetwork } from '@/core/vision/holes/network';
+import { INSPECTOR, SCOUT, type HoleNetworks, type Network } from '@/core/vision/holes/network';
+import { createQueue } from '@/utils/queue';
+
+type Load = (name: keyof HoleNetworks, sidePx: number) => Promise<Network>;
 
 /** Loads once, tries again after a failure, and queues runs, because the runtimes reuse their buffers. */
-export function networkLoader(load: () => Promise<HoleNetwork>): () => Promise<HoleNetwork> {
-  let loading: Promise<HoleNetwork> | undefined;
+export function networkLoader(load: Load): () => Promise<HoleNetworks> {
+  let loading: Promise<HoleNetworks> | undefined;
 
-  async function loadQueued(): Promise<HoleNetwork> {
-    const network = await load();
-    let last: Promise<unknown> = Promise.resolve();
-    return {
-      run(rgba) {
-        // The phone's runtime would silently answer for the previous tile.
-        if (rgba.length !== 4 * TILE_PX ** 2)
-          return Promise.reject(new Error(`A tile is ${TILE_PX} px square`));
-        const answers = last.then(() => network.run(rgba));
-        last = answers.catch(() => undefined);
-        return answers;
-      },
+  const loadQueued: Load = async (name, sidePx) => {
+    const network = await load(name, sidePx);
+    const inTurn = createQueue();
+    return async (rgba) => {
+      // The phone's runtime would silently answer for the previous picture.
+      if (rgba.length !== 4 * sidePx ** 2) throw new Error(`The ${name} takes a ${sidePx} px square`);
+      return inTurn(() => network(rgba));
     };
-  }
+  };
+  const loadBoth = async (): Promise<HoleNetworks> => ({
+    scout: await loadQueued('scout', SCOUT.sidePx),
+    inspector: await loadQueued('inspector', INSPECTOR.sidePx),
+  });
 
   return () =>
-    (loading ??= loadQueued().catch((cause: unknown) => {
+    (loading ??= loadBoth().catch((cause: unknown) => {
       loading = undefined;
-      throw new Error('The hole finder could not be loaded.', { cause });
+      throw new Error('The hole finder could not be loaded', { cause });
     }));
 }

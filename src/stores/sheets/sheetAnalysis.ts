@@ -1,14 +1,11 @@
+import type { Survey } from '@/core/vision/holes/findHoles';
 import { findSheet } from '@/core/vision/marks/findSheet';
-import { bullsOf } from '@/core/worksheet/bulls';
 import { withSheetReading } from '@/core/worksheet/calibration';
-import { withProgress } from '@/core/worksheet/newWorksheet';
-import { searchSheet } from '@/core/worksheet/searchSheet';
-import { withFoundHoles } from '@/core/worksheet/shots';
-import { loadHoleNetwork } from '@/services/vision/holeNetwork';
+import { surveySheet, withSurvey } from '@/core/worksheet/searchSheet';
+import { loadHoleNetworks } from '@/services/vision/holeNetworks';
 import { changeSettings, useSettings } from '@/stores/settingsStore';
 import type { SheetReading } from '@/types/sheet.types';
 import type { Worksheet } from '@/types/target.types';
-import type { FoundHole } from '@/types/vision.types';
 import { describeError } from '@/utils/errors';
 import { changeSheet, openSheet, patchOpenSheet } from './openSheets';
 import { withSheetPhoto } from './sheetPhotos';
@@ -36,39 +33,35 @@ const searchedWith = (sheet: Worksheet): string => {
   return JSON.stringify([photoId, photoToSheet, region, pxPerInch, bulletDiameterIn, earlierHoles]);
 };
 
-async function search(sheet: Worksheet): Promise<FoundHole[]> {
+async function search(sheet: Worksheet): Promise<Survey> {
   const id = sheet.photoId;
-  const network = await loadHoleNetwork().catch(() => {
-    throw new Error('The hole finder could not be loaded');
-  });
+  const networks = await loadHoleNetworks();
   // A sheet that was closed meanwhile would keep its photo in memory for good.
   if (!openSheet(id)) throw new Error('The target was closed');
   return withSheetPhoto(sheet, (photo) =>
-    searchSheet(photo, network, sheet, (searching) => {
+    surveySheet(photo, networks, sheet, (searching) => {
       if (openSheet(id)?.searching !== null) patchOpenSheet(id, { searching });
     }),
   );
 }
 
-let latest: { question: string; holes: Promise<FoundHole[]> } | null = null;
+let latest: { question: string; survey: Promise<Survey> } | null = null;
 
 /** Gives the last search's answer when nothing that it depends on has changed. */
-function holesIn(sheet: Worksheet): Promise<FoundHole[]> {
-  const counts = bullsOf(sheet).map(({ shotsFired, shotsOffPaper }) => shotsFired - shotsOffPaper);
-  const question = `${searchedWith(sheet)} ${counts.join()}`;
+function surveyOf(sheet: Worksheet): Promise<Survey> {
+  const question = searchedWith(sheet);
   if (latest?.question !== question) {
-    latest = { question, holes: search(sheet) };
-    latest.holes.catch(() => (latest = null));
+    latest = { question, survey: search(sheet) };
+    latest.survey.catch(() => (latest = null));
   }
-  return latest.holes;
+  return latest.survey;
 }
 
 /** Works ahead while the user reads Setup, which they mostly leave as it is. A failure shows later. */
 export function prepareSearch(id: string): void {
   const sheet = openSheet(id)?.sheet;
   if (!sheet || sheet.progress.searched) return;
-  const ahead =
-    sheet.pxPerInch === null ? loadHoleNetwork() : holesIn(withProgress(sheet, { setupConfirmed: true }));
+  const ahead = sheet.pxPerInch === null ? loadHoleNetworks() : surveyOf(sheet);
   ahead.catch(() => undefined);
 }
 
@@ -78,9 +71,9 @@ export async function searchHoles(id: string): Promise<void> {
   const { sheet } = open;
   patchOpenSheet(id, { searching: 0, problem: null });
   try {
-    const holes = await holesIn(sheet);
+    const survey = await surveyOf(sheet);
     // The user may have gone back and changed the scale meanwhile.
-    changeSheet(id, (now) => (searchedWith(now) === searchedWith(sheet) ? withFoundHoles(now, holes) : now), {
+    changeSheet(id, (now) => (searchedWith(now) === searchedWith(sheet) ? withSurvey(now, survey) : now), {
       undoable: sheet.progress.searched,
     });
     patchOpenSheet(id, { searching: null });

@@ -1,62 +1,42 @@
-import type { Point, Size } from '@/types/geometry.types';
-import { CELL_PX, TILE_PX } from './network';
-import type { Tile } from './tiles';
+import type { Point } from '@/types/geometry.types';
+import { INSPECTOR } from './network';
 
-export const CENTRE = 0;
-export const COVER = 1;
-export type Channel = typeof CENTRE | typeof COVER;
+/** Keys of cells one above the other differ by this. It is more than the cells across the widest search area. */
+export const NEXT_ROW = 2 ** 16;
 
-/** The network's two answers for every cell of an area, row by row. */
-export interface AnswerMap {
-  columns: number;
-  rows: number;
-  values: Float32Array;
+/** What the inspector says about one cell, whose middle is the point. */
+export interface Cell extends Point {
+  /** Its part of the shots to expect. */
+  share: number;
+  /** The chance that a bullet passed through it. */
+  cover: number;
+  nearestShot: Point;
+  /** How exact `nearestShot` is, as one over its squared error. */
+  precision: number;
+  /** How much looking these answers are the mean of. */
+  weight: number;
 }
 
-export function emptyMap({ width, height }: Size): AnswerMap {
-  const [columns, rows] = [width / CELL_PX, height / CELL_PX];
-  return { columns, rows, values: new Float32Array(2 * columns * rows) };
-}
+/** The cells that the inspector has seen. */
+export type AnswerMap = Map<number, Cell>;
 
-export const tileMap = (values: Float32Array): AnswerMap => ({
-  columns: TILE_PX / CELL_PX,
-  rows: TILE_PX / CELL_PX,
-  values,
-});
+export const keyOf = ({ x, y }: Point): number =>
+  Math.floor(y / INSPECTOR.cellPx) * NEXT_ROW + Math.floor(x / INSPECTOR.cellPx);
 
-export const middleOf = (column: number, row: number): Point => ({
-  x: (column + 0.5) * CELL_PX,
-  y: (row + 0.5) * CELL_PX,
-});
-
-export function cellAt(
-  { columns, rows, values }: AnswerMap,
-  column: number,
-  row: number,
-  channel: Channel,
-): number {
-  if (column < 0 || row < 0 || column >= columns || row >= rows) return 0;
-  return values[2 * (row * columns + column) + channel] ?? 0;
-}
-
-/** The answer at any point, between cells too. */
-export function answerAt(map: AnswerMap, { x, y }: Point, channel: Channel): number {
-  const across = x / CELL_PX - 0.5;
-  const down = y / CELL_PX - 0.5;
-  const column = Math.floor(across);
-  const row = Math.floor(down);
-  const right = across - column;
-  const upper =
-    cellAt(map, column, row, channel) * (1 - right) + cellAt(map, column + 1, row, channel) * right;
-  const lower =
-    cellAt(map, column, row + 1, channel) * (1 - right) + cellAt(map, column + 1, row + 1, channel) * right;
-  return upper + (lower - upper) * (down - row);
-}
-
-export function pasteTile(map: AnswerMap, { origin, keep }: Tile, answers: Float32Array): void {
-  for (let y = keep.y; y < keep.y + keep.height; y += CELL_PX) {
-    const from = (2 * (((y - origin.y) * TILE_PX) / CELL_PX + keep.x - origin.x)) / CELL_PX;
-    const row = answers.subarray(from, from + (2 * keep.width) / CELL_PX);
-    map.values.set(row, (2 * (y * map.columns + keep.x)) / CELL_PX);
+/** Averages one more answer into the map. */
+export function addAnswer(map: AnswerMap, answer: Cell): void {
+  const key = keyOf(answer);
+  const cell = map.get(key);
+  if (!cell) {
+    map.set(key, answer);
+    return;
   }
+  cell.weight += answer.weight;
+  const part = answer.weight / cell.weight;
+  cell.share += part * (answer.share - cell.share);
+  cell.cover += part * (answer.cover - cell.cover);
+  cell.precision += part * (answer.precision - cell.precision);
+  const pull = (part * answer.precision) / cell.precision;
+  cell.nearestShot.x += pull * (answer.nearestShot.x - cell.nearestShot.x);
+  cell.nearestShot.y += pull * (answer.nearestShot.y - cell.nearestShot.y);
 }

@@ -5,25 +5,42 @@ export const REPORTED_FROM = 0.5;
 /** A candidate under this is not used even to make up the shot count. */
 export const PLAUSIBLE_FROM = 0.12;
 
-// From a logistic fit on generated scenes.
-const WEIGHT_OF_HEIGHT = 3.4;
-const WEIGHT_OF_COVER = 0.86;
-// Real photos have far more clutter for each hole than those scenes, so the odds are set on real photos.
-const EVEN_ODDS_EVIDENCE = 3.4;
-const ODDS_PER_EVIDENCE = 1.4;
-
-const EVEN_ODDS_BESIDE = 0.4;
-const ODDS_PER_HEIGHT_BESIDE = 12;
-
 const chanceAt = (logOdds: number): number => 1 / (1 + Math.exp(-logOdds));
+// Beyond 5,000 to 1, a network's odds say no more.
+export const logOddsOf = (chance: number): number => Math.log((chance + 0.0002) / (1.0002 - chance));
 
-/** Cover counts most: a torn hole has a low, wide peak, yet leaves no doubt that a bullet passed there. */
-export function chanceOfHole(height: number, cover: number): number {
-  const coverOdds = cover / Math.max(1 - cover, 0.001);
-  const evidence = WEIGHT_OF_HEIGHT * height + WEIGHT_OF_COVER * Math.log(coverOdds);
-  return chanceAt(ODDS_PER_EVIDENCE * (evidence - EVEN_ODDS_EVIDENCE));
+// Real photos have far more clutter for each hole than the training scenes, so the odds are set on real photos.
+const EVEN_ODDS_EVIDENCE = 2.7;
+const ODDS_PER_EVIDENCE = 0.9;
+
+/** That a mark is a bullet hole, from the inspector's highest cover in it and the scout's highest heat. */
+export const chanceOfHole = (cover: number, heat: number): number =>
+  chanceAt(ODDS_PER_EVIDENCE * (logOddsOf(cover) + logOddsOf(heat) - EVEN_ODDS_EVIDENCE));
+
+/** One of several shots that were arranged in an opening. */
+interface Neighbour {
+  /** The plainest has 1. */
+  rank: number;
+  /** How many shots the inspector expects there beyond this one. */
+  surplus: number;
+  /** From the nearest plainer shot, in bullet widths. */
+  apart: number;
+  focus: number;
 }
 
-/** That a peak beside a higher one is a shot of its own. The other shot would explain the cover. */
-export const chanceOfOwnShot = (height: number): number =>
-  chanceAt(ODDS_PER_HEIGHT_BESIDE * (height - EVEN_ODDS_BESIDE));
+// From a logistic fit on generated and real holes. A second shot needs the most proof, since a tear can pass for one.
+const WEIGHTS = { focus: 11, apart: 4.4, surplus: 0.3, overRank: -10 };
+const EVEN_ODDS_BESIDE = 6.3;
+const FULLY_APART = 1.2;
+/** Under this, a shot may well be there, but not just where it was put. */
+const LEAST_CONFIDENT_FOCUS = 0.65;
+
+/** That such a shot is one of its own, and lies where it was put. */
+export function chanceOfOwnShot({ rank, surplus, apart, focus }: Neighbour): number {
+  const evidence =
+    WEIGHTS.focus * focus +
+    WEIGHTS.apart * Math.min(apart, FULLY_APART) +
+    WEIGHTS.surplus * surplus +
+    WEIGHTS.overRank / rank;
+  return Math.min(chanceAt(evidence - EVEN_ODDS_BESIDE), DOUBTFUL_BELOW + focus - LEAST_CONFIDENT_FOCUS);
+}

@@ -1,62 +1,64 @@
-import { chain, project, translation } from '@/core/geometry/transform';
+import { project } from '@/core/geometry/transform';
 import type { FoundHole, HoleSearch, Photo } from '@/types/vision.types';
-import { emptyMap, pasteTile, type AnswerMap } from './answerMap';
+import type { AnswerMap } from './answerMap';
 import { chooseHoles } from './chooseHoles';
-import { holeWidthIn } from './holeWidth';
-import { TILE_PX, type HoleNetwork } from './network';
-import { findPeaks, type Peak } from './peaks';
+import { holeWidthAmong } from './holeWidth';
+import { inspect } from './inspect';
+import { firstLooks, secondLooks, type Look } from './looks';
+import type { HoleNetworks } from './network';
+import { openingsIn, type Opening } from './openings';
 import { searchAreaOf, type SearchArea } from './searchArea';
-import { blendViews, drawViews, spotsToRecheck } from './secondLook';
-import { tilesOver } from './tiles';
+import { pacedBy, type Stage } from './stages';
+import { leadsIn, tilesOf, type Lead } from './sweep';
+import { tryWidths, type Inspect } from './tryWidths';
 
-const TILE = { width: TILE_PX, height: TILE_PX };
-/** The second look takes about as long as this many tiles. */
-const SECOND_LOOK_TILES = 2;
-
-const letScreenUpdate = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
-
-async function firstLook(
-  photo: Photo,
-  network: HoleNetwork,
-  area: SearchArea,
-  onProgress?: (done: number) => void,
-): Promise<AnswerMap> {
-  const map = emptyMap(area);
-  const tiles = tilesOver(area);
-  for (const [index, tile] of tiles.entries()) {
-    const { rgba } = await photo.render(
-      chain(area.fromPhoto, translation(-tile.origin.x, -tile.origin.y)),
-      TILE,
-    );
-    pasteTile(map, tile, await network.run(rgba));
-    onProgress?.((index + 1) / (tiles.length + SECOND_LOOK_TILES));
-    await letScreenUpdate();
-  }
-  return map;
+/** One sweep of the area, with one look at each lead. */
+interface Pass {
+  area: SearchArea;
+  leads: Lead[];
+  map: AnswerMap;
+  firstOpenings: Opening[];
 }
 
-/** Finds bullet holes, most certain first. Throws a sentence for the user when the search is past a limit. */
-export async function findHoles(
+/** The holes for a shot count, or for none. Asking again with another count needs no new search. */
+export type Survey = (shotsFired?: number) => FoundHole[];
+
+/** Throws a sentence for the user when the search is past a limit. */
+export async function surveyHoles(
   photo: Photo,
-  network: HoleNetwork,
+  { scout, inspector }: HoleNetworks,
   search: HoleSearch,
-): Promise<FoundHole[]> {
-  let area = searchAreaOf(photo, search);
-  let map = await firstLook(photo, network, area, search.onProgress);
-  const peaks = (): Peak[] => findPeaks(map).filter(area.includes);
-  const holeWidth = holeWidthIn(map, peaks());
-  if (holeWidth !== 1) {
-    area = searchAreaOf(photo, search, holeWidth);
-    map = await firstLook(photo, network, area);
+): Promise<Survey> {
+  const inStage = pacedBy(search.onProgress);
+  const inspectOne: Inspect = (...args) => inspect(photo, inspector, ...args);
+
+  async function searchAt(holeWidth: number, sweep: Stage, looking: Stage): Promise<Pass> {
+    const area = searchAreaOf(photo, search, holeWidth);
+    const swept = await inStage(sweep, tilesOf(area), (tile) => leadsIn(photo, scout, area, tile));
+    const leads = swept.flat().filter(area.includes);
+    const map: AnswerMap = new Map();
+    await inStage(looking, firstLooks(leads), (look) => inspectOne(area.fromPhoto, map, look));
+    return { area, leads, map, firstOpenings: openingsIn(map, leads) };
   }
 
-  const weights = new Map<number, number>();
-  for (const spots of spotsToRecheck(peaks())) {
-    blendViews(map, weights, spots, await network.run(await drawViews(photo, area.fromPhoto, spots)));
-    await letScreenUpdate();
-  }
-
-  const holes = chooseHoles(peaks(), map, search.shotsFired).filter(area.includes);
+  const stated = await searchAt(1, 'sweep', 'firstLooks');
+  const tried = await tryWidths(inspectOne, stated.area.fromPhoto, stated.map, stated.leads);
+  const holeWidth = tried === 1 ? holeWidthAmong(stated.firstOpenings) : tried;
+  const { area, leads, map, firstOpenings } =
+    holeWidth === 1 ? stated : await searchAt(holeWidth, 'resizedSweep', 'resizedLooks');
+  await inStage('secondLooks', secondLooks(firstOpenings), (look) => inspectOne(area.fromPhoto, map, look));
+  const openings = openingsIn(map, leads);
   search.onProgress?.(1);
-  return holes.map((hole) => ({ ...hole, ...project(area.toSheet, hole) }));
+
+  return (shotsFired) =>
+    chooseHoles(openings, shotsFired)
+      .filter(area.includes)
+      .map((hole) => ({ ...hole, ...project(area.toSheet, hole) }));
 }
+
+/** Finds bullet holes, most certain first. */
+export const findHoles = async (
+  photo: Photo,
+  networks: HoleNetworks,
+  search: HoleSearch,
+): Promise<FoundHole[]> => (await surveyHoles(photo, networks, search))(search.shotsFired);

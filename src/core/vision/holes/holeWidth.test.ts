@@ -1,19 +1,16 @@
-import { holeWidthIn } from './holeWidth';
-import { findPeaks } from './peaks';
-import { mapOfShots } from './testing/mapOfShots';
+import { holeWidthAmong } from './holeWidth';
+import { openingsOf } from './testing/openingsOf';
 
-function widthOf(radius, count = 3) {
-  const shots = Array.from({ length: count }, (_, index) => ({ x: 31 + 50 * index, y: 51 }));
-  const map = mapOfShots(shots, { radius });
-  return holeWidthIn(map, findPeaks(map));
-}
+const rowOf = (...radii) => radii.map((radius, index) => ({ x: 41 + 70 * index, y: 79, radius }));
+const widthOf = (shots) => holeWidthAmong(openingsOf(shots));
 
-test('holes clearly wider or narrower than the stated bullet ask for a search at their own size', () => {
-  expect(widthOf(8)).toBe(1);
-  expect(Math.abs(widthOf(10) - 1.25)).toBeLessThan(0.1);
-  expect(widthOf(7)).toBeLessThan(0.9);
+test('holes that are all too wide correct the stated bullet', () => {
+  expect(widthOf(rowOf(12, 12, 12))).toBe(1);
+  expect(widthOf(rowOf(13.5, 13.5, 13.5))).toBeCloseTo(1.26, 1);
 });
 
-test('one hole is too few to tell the size', () => {
-  expect(widthOf(10, 1)).toBe(1);
+test('one odd hole, torn holes and overlapping pairs say nothing about the bullet', () => {
+  expect(widthOf(rowOf(15))).toBe(1);
+  expect(widthOf(rowOf(12, 15, 15))).toBe(1);
+  expect(widthOf(rowOf(12, 12).flatMap((shot) => [shot, { ...shot, x: shot.x + 16 }]))).toBe(1);
 });

@@ -1,28 +1,28 @@
-import type { AnswerMap } from './answerMap';
 import { REPORTED_FROM } from './confidence';
-import { CELLS_PER_BULLET, outlinesAround } from './outlines';
-import type { Peak } from './peaks';
+import type { Opening } from './openings';
+import { shotChancesIn } from './shotChances';
 
 const FEWEST_HOLES = 2;
-/** The network copes with holes up to this much wider than it expects, and then starts to see two in each. */
-const TOLERATED = 1.13;
+/** Holes of the wrong size are doubted, and have to count all the same. */
+const LEAST_CHANCE = 0.3;
+/** The inspector can expect this many shots in one hole that is too wide. */
+const MOST_SHOTS_IN_A_SINGLE = 3.5;
+/** It draws every outline about halfway between the hole's size and the stated one. */
+const OUTLINE_GAIN = 2;
+const TOLERATED = 1.14;
 const WIDEST = 1.4;
-/** It draws small holes nearly full size, so an outline this narrow means holes of about `NARROW`. */
-const NARROWEST_OUTLINE = 0.96;
-const NARROW = 0.85;
 
-/** How many stated bullets wide the photo's single holes are, or 1 when that is near enough or cannot be told. */
-export function holeWidthIn(map: AnswerMap, peaks: Peak[]): number {
-  const openings = outlinesAround(
-    map,
-    peaks.filter(({ confidence }) => confidence >= REPORTED_FROM),
-  );
-  const sizes = openings
-    .filter(({ seeds }) => seeds.length === 1)
-    .map(({ cells }) => cells.length)
+const isSingle = (opening: Opening): boolean =>
+  opening.shots < MOST_SHOTS_IN_A_SINGLE && (shotChancesIn(opening)[1] ?? 0) < REPORTED_FROM;
+
+/** How many stated bullets wide the photo's single holes are, or 1 unless they are clearly wider. */
+export function holeWidthAmong(openings: Opening[]): number {
+  const widths = openings
+    .filter((opening) => opening.chance >= LEAST_CHANCE && isSingle(opening))
+    .map(({ area }) => 1 + OUTLINE_GAIN * (Math.sqrt(area) - 1))
     .sort((a, b) => a - b);
-  if (sizes.length < Math.max(FEWEST_HOLES, openings.length / 3)) return 1;
-  const width = Math.sqrt((sizes[(sizes.length - 1) >> 1] ?? 0) / CELLS_PER_BULLET);
-  if (width < NARROWEST_OUTLINE) return NARROW;
+  if (widths.length < FEWEST_HOLES) return 1;
+  // Tears and hidden shots only ever widen a hole, so the narrower ones tell the truth.
+  const width = widths[(widths.length - 1) >> 2]!;
   return width > TOLERATED ? Math.min(WIDEST, width) : 1;
 }

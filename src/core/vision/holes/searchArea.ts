@@ -2,14 +2,15 @@ import { boundsOf, centroid, cornersOf, isInside } from '@/core/geometry/points'
 import { chain, invert, project, scaleAt, scaling, translation } from '@/core/geometry/transform';
 import type { Matrix, Point, Rect, Size } from '@/types/geometry.types';
 import type { HoleSearch } from '@/types/vision.types';
-import { BULLET_AT_NETWORK, CELL_PX } from './network';
+import { INSPECTOR, SCOUT } from './network';
 
 const SMALLEST_BULLET_PX = 6;
 const LARGEST_BULLET_PX = 400;
 /** In bullet widths: 67 inches square for a .224. */
 const LARGEST_SIDE = 300;
+const SCOUT_CELL_PX = (SCOUT.cellPx * INSPECTOR.bulletPx) / SCOUT.bulletPx;
 
-/** The part of the photo to search, flattened to the network's scale, with (0, 0) at its top left. */
+/** The part of the photo to search, flattened to the inspector's scale, with (0, 0) at its top left. */
 export interface SearchArea extends Size {
   fromPhoto: Matrix;
   toSheet: Matrix;
@@ -61,16 +62,16 @@ export function searchAreaOf(
 
   const seen = photoBounds(photo, photoToSheet);
   const bounds = region ? overlap(boundsOf(region), seen ?? boundsOf(region)) : seen;
-  const longerThanATile = (side: number): number => Math.max(side / bulletPx, BULLET_AT_NETWORK);
+  const longerThanATile = (side: number): number => Math.max(side / bulletPx, SCOUT.sidePx / SCOUT.bulletPx);
   if (!bounds || longerThanATile(bounds.width) * longerThanATile(bounds.height) > LARGEST_SIDE ** 2)
     throw new Error(
       `The area to search is larger than ${LARGEST_SIDE} by ${LARGEST_SIDE} bullet widths. Limit it to the target, or mark the holes yourself.`,
     );
 
-  const scale = BULLET_AT_NETWORK / (bulletPx * holeWidth);
+  const scale = INSPECTOR.bulletPx / (bulletPx * holeWidth);
   const fromSheet = chain(translation(-bounds.x, -bounds.y), scaling(scale));
   const toSheet = invert(fromSheet);
-  const wholeCells = (length: number): number => CELL_PX * Math.ceil((length * scale) / CELL_PX);
+  const wholeCells = (length: number): number => SCOUT_CELL_PX * Math.ceil((length * scale) / SCOUT_CELL_PX);
   return {
     width: wholeCells(bounds.width),
     height: wholeCells(bounds.height),

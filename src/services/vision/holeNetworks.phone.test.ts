@@ -1,10 +1,11 @@
-import { loadHoleNetwork } from './holeNetwork';
+import { loadHoleNetworks } from './holeNetworks';
 
 const mockLoad = jest.fn();
 jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: mockLoad }));
-jest.mock('@/assets/models/holes.tflite', () => 1);
+jest.mock('@/assets/models/scout.tflite', () => 'scout');
+jest.mock('@/assets/models/inspector.tflite', () => 'inspector');
 jest.mock('expo-asset', () => ({
-  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///holes.tflite' }) }) },
+  Asset: { fromModule: (name) => ({ downloadAsync: async () => ({ localUri: `file:///${name}.tflite` }) }) },
 }));
 
 /** Like the native model, it reads and writes the same two buffers on every run. */
@@ -23,14 +24,15 @@ function modelWithSharedBuffers() {
 
 test('a failed load is tried again, and runs started together keep their own answers', async () => {
   mockLoad.mockRejectedValueOnce(new Error('No memory')).mockResolvedValue(modelWithSharedBuffers());
-  await expect(loadHoleNetwork()).rejects.toThrow('could not be loaded');
-  const network = await loadHoleNetwork();
-  expect(await loadHoleNetwork()).toBe(network);
-  expect(mockLoad).toHaveBeenLastCalledWith({ url: 'file:///holes.tflite' }, []);
+  await expect(loadHoleNetworks()).rejects.toThrow('could not be loaded');
+  const networks = await loadHoleNetworks();
+  expect(await loadHoleNetworks()).toBe(networks);
+  expect(mockLoad).toHaveBeenCalledWith({ url: 'file:///scout.tflite' }, []);
+  expect(mockLoad).toHaveBeenCalledWith({ url: 'file:///inspector.tflite' }, []);
 
   const answers = await Promise.all(
-    [1, 2].map((level) => network.run(new Uint8Array(4 * 256 * 256).fill(level))),
+    [1, 2].map((level) => networks.inspector(new Uint8Array(4 * 96 * 96).fill(level))),
   );
   expect(answers.map(([first]) => first)).toEqual([1, 2]);
-  await expect(network.run(new Uint8Array(4))).rejects.toThrow('256 px');
+  await expect(networks.scout(new Uint8Array(4))).rejects.toThrow('192 px');
 });

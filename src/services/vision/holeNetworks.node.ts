@@ -1,17 +1,12 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { packageRoot } from '../startup/packageRoot.node';
 import { liteRtNetwork } from './liteRtNetwork';
 import { networkLoader } from './networkLoader';
 
 const load = createRequire(__filename);
-
-/** This file runs from src/ in a checkout, and from the bundle in dist/ when installed. */
-function packageRoot(folder: string): string {
-  const parent = path.dirname(folder);
-  return existsSync(path.join(folder, 'package.json')) || parent === folder ? folder : packageRoot(parent);
-}
 
 /** The runtime is a plain script in a package of ES modules, so neither `require` nor `import` can run it. */
 function importScripts(file: string): void {
@@ -19,10 +14,10 @@ function importScripts(file: string): void {
   Object.assign(globalThis, { ModuleFactory: script(load, path.dirname(file)) });
 }
 
-export const loadHoleNetwork = networkLoader(async () => {
+export const loadHoleNetworks = networkLoader(async (name, sidePx) => {
   // LiteRT.js is written for browsers. Given these two globals, it loads its runtime as a worker would.
   Object.assign(globalThis, { self: globalThis, importScripts });
   const wasmFolder = path.join(path.dirname(load.resolve('@litertjs/core/package.json')), 'wasm');
-  const model = await readFile(path.join(packageRoot(__dirname), 'src/assets/models/holes.tflite'));
-  return liteRtNetwork(wasmFolder, new Uint8Array(model));
+  const model = await readFile(path.join(packageRoot, `src/assets/models/${name}.tflite`));
+  return liteRtNetwork(wasmFolder, new Uint8Array(model), sidePx);
 });

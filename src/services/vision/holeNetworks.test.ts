@@ -7,9 +7,10 @@ import { describeSheet } from '@/core/sheets/describeSheet';
 import { findHoles } from '@/core/vision/holes/findHoles';
 import { openPhoto } from '@/services/photo/openPhoto.node';
 import { sheetFormatSchema } from '@/types/sheet.types';
-import { scoreRaggedGroup } from '../../../bench/holes/raggedGroups';
+import { scoreRaggedGroup, spreadOf } from '../../../bench/holes/raggedGroups';
+import { Random } from '../../../training/generator/random';
 import { photographTarget, RIFLE_HOLES } from '../../../training/generator/targetPhoto';
-import { loadHoleNetwork } from './holeNetwork.node';
+import { loadHoleNetworks } from './holeNetworks.node';
 
 const sample = readFileSync('src/assets/sample-target.jpg');
 const bulletPx = SAMPLE_TARGET.pxPerInch * SAMPLE_TARGET.bulletDiameterIn;
@@ -17,7 +18,7 @@ const aroundGroup = cornersOf({ x: 500, y: 550, width: 400, height: 400 });
 
 async function holesIn(bytes, search = {}) {
   const whole = { photoToSheet: IDENTITY, bulletPx, region: null };
-  return findHoles(await openPhoto(bytes), await loadHoleNetwork(), { ...whole, ...search });
+  return findHoles(await openPhoto(bytes), await loadHoleNetworks(), { ...whole, ...search });
 }
 
 function expectHolesAt(holes, points, withinPx = bulletPx / 10) {
@@ -98,9 +99,28 @@ test.each(sheetFormatSchema.options.map((format, index) => [format, [0.224, 0.26
   },
 );
 
-test('the shots of ragged five-shot holes are told apart', async () => {
-  let placed = 0;
-  for (let index = 0; index < 6; index++)
-    placed += (await scoreRaggedGroup(await loadHoleNetwork(), 'wiped', index, true)).placed;
-  expect(placed).toBeGreaterThanOrEqual(26);
+test('the shots of ragged five-shot holes are told apart, and give the spread', async () => {
+  const scores = [];
+  for (let index = 0; index < 10; index++)
+    scores.push(await scoreRaggedGroup(await loadHoleNetworks(), 'wiped', index, true));
+  expect(scores.reduce((sum, { placed }) => sum + placed, 0)).toBeGreaterThanOrEqual(45);
+  expect(scores.filter(({ spreadErrorIn }) => spreadErrorIn <= 0.03).length).toBeGreaterThanOrEqual(9);
+});
+
+test('a twenty-shot hole, wider than one look, gives its spread and no shot outside it', async () => {
+  const random = new Random(1);
+  const shots = Array.from({ length: 20 }, () => ({ x: random.normal(0.18), y: random.normal(0.18) }));
+  const shoot = {
+    size: { width: 400, height: 400 },
+    pxPerInch: 150,
+    bulletIn: 0.224,
+    style: RIFLE_HOLES,
+    seed: 1,
+  };
+  const photo = await photographTarget({ ...shoot, sheet: describeSheet('app_1in', 'letter'), shots });
+  const photoToSheet = chain(translation(-200, -200), scaling(1 / 150));
+  const holes = await holesIn(photo, { photoToSheet, bulletPx: 0.224, shotsFired: 20 });
+  expect(Math.abs(spreadOf(holes) - spreadOf(shots))).toBeLessThan(0.03);
+  for (const hole of holes)
+    expect(Math.min(...shots.map((shot) => distance(shot, hole)))).toBeLessThan(0.112);
 });
