@@ -14,9 +14,10 @@ export const mark = (page: Page, name: string | RegExp): Locator =>
   page.getByRole('img', { name, exact: true });
 export const counter = (page: Page): Locator => shown(page, /^detected \d+ \/ shots fired \d+$/);
 
-export async function pickPhoto(page: Page, file: PickedFile): Promise<void> {
+export async function pickPhoto(page: Page, file: PickedFile, browsingMs?: number): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
   await tap(page, 'Pick from library');
+  if (browsingMs) await page.waitForTimeout(browsingMs);
   await (await chooser).setFiles(file);
 }
 

@@ -6,7 +6,6 @@ import type { Capture } from '@/services/camera/capture.types';
 import { releaseUri } from '@/services/files/appFiles';
 import { targetsOfPhoto } from '@/services/storage/liveTargets';
 import { transact } from '@/services/storage/store';
-import { loadHoleNetworks } from '@/services/vision/holeNetworks';
 import { deleteWithUndo } from '@/stores/deleteWithUndo';
 import { isOnline, useNetwork } from '@/stores/networkStore';
 import { changeSettings, useSettings } from '@/stores/settingsStore';
@@ -15,8 +14,6 @@ import { openSheet, patchOpenSheet, refreshSheet, showSheet } from './openSheets
 
 /** Returns the new sheet's id. */
 export async function startSheet(capture: Capture): Promise<string> {
-  // It will be needed in a moment, and a failure shows then.
-  loadHoleNetworks().catch(() => undefined);
   const { lastSetup, installationId } = useSettings.getState();
   const sheet = await createDraft(
     capture,
