@@ -4,7 +4,7 @@ import type { AnswerMap } from './answerMap';
 import { chooseHoles } from './chooseHoles';
 import { holeWidthAmong } from './holeWidth';
 import { inspect } from './inspect';
-import { firstLooks, secondLooks, type Look } from './looks';
+import { firstLooks, secondLooks } from './looks';
 import type { HoleNetworks } from './network';
 import { openingsIn, type Opening } from './openings';
 import { searchAreaOf, type SearchArea } from './searchArea';
