@@ -67,20 +67,14 @@ const dots: Distractor = (brush, { ink }) => {
   });
 };
 
-// Such a disc is print when rings or hairs are centred on it, or when it is one of an even row.
-const aimingDots: Distractor = (brush, { ink }) => {
+// Such a disc is print when a ring is centred close around it.
+const aimingDot: Distractor = (brush, { ink }) => {
   const { random } = brush;
-  const [radius, width] = [random.between(0.26, 0.8), random.scale(0.03, 0.25)];
-  const around = radius + random.between(0.25, 1.1);
-  const setting = random.pick(['ring', 'ring', 'hairs', 'both', 'row']);
-  const pitch = setting === 'row' ? radius + around : 2 * around + random.between(0.5, 2);
-  random.times(setting === 'row' ? 5 : 1, setting === 'row' ? 9 : 2, (index) =>
-    placed(brush, { x: index * pitch, y: 0 }, 0, () => {
-      disc(brush, ORIGIN, radius, css(ink));
-      if (setting === 'ring' || setting === 'both') ring(brush, ORIGIN, around, width, css(ink));
-      if (setting === 'hairs' || setting === 'both') drawCross(brush, 1.5 * around, width / 2, css(ink));
-    }),
-  );
+  const [radius, width] = [random.scale(0.2, 0.8), random.scale(0.05, 0.25)];
+  const around = radius + random.between(0.25, 0.8);
+  disc(brush, ORIGIN, radius, css(ink));
+  ring(brush, ORIGIN, around, width, css(ink));
+  if (random.chance(0.35)) drawCross(brush, 1.5 * around, width / 2, css(ink));
 };
 
 const dashes: Distractor = (brush, { ink }) => {
@@ -158,7 +152,7 @@ const DISTRACTORS: [number, Distractor][] = [
   [16, handwriting],
   [9, bull],
   [9, dots],
-  [5, aimingDots],
+  [3, aimingDot],
   [5, circle],
   [3, code],
   [4, staple],

@@ -147,6 +147,19 @@ export function pelletStyle(random: Random, paper: Colour): HoleStyle {
   };
 }
 
+/** A wadcutter cuts a hole as round as a printed dot. Without these, roundness alone would rule a hole out. */
+export function wadcutterStyle(random: Random, paper: Colour): HoleStyle {
+  const clean = holeStyle(random, 'clean', paper);
+  return {
+    ...clean,
+    lobes: random.scale(0.002, 0.04),
+    jag: random.scale(0.002, 0.04),
+    backer: random.chance(0.4) ? grey(random, 0, 60) : clean.backer,
+    rim: random.pick([0, clean.rim / 2]),
+    cracks: { ...clean.cracks, count: 0 },
+  };
+}
+
 export const anyHoleKind = (random: Random, onDarkPrint: boolean): HoleKind =>
   random.weighted<HoleKind>([
     [26, 'clean'],

@@ -109,7 +109,8 @@ export const paperEdge: Distractor = (brush) => {
   fill(brush, [...edge, { x: 25, y: 25 }, { x: -15, y: 25 }], css(colour));
   line(brush, edge, random.scale(0.04, 0.3), css(BLACK, random.between(0, 0.6)));
   if (random.chance(0.5)) return;
-  const radius = random.between(0.3, 0.65);
+  // One of a bullet's size is too like a wadcutter's hole beside a printed edge to teach either way.
+  const radius = random.between(0.15, 0.29);
   for (const punched of shifted(edge, -TURN / 4, radius + random.between(0.3, 0.9))) {
     disc(brush, punched, radius, css(mix(colour, BLACK, random.between(0, 0.6))));
     disc(brush, polar(punched, 1, 0.04), radius - 0.04, css(colour));

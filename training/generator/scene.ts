@@ -11,7 +11,7 @@ import { drawDistractor, markWithPen } from './clutter';
 import { css, inkColour, mix, paperColour } from './colour';
 import { drawFlecks, drawPhoto, drawPimples, drawSurroundings, wearPrint } from './grounds';
 import { chainOfShots, drawHoles, drawTags } from './holes';
-import { anyHoleKind, holeStyle, pelletStyle } from './holeStyle';
+import { anyHoleKind, holeStyle, pelletStyle, wadcutterStyle } from './holeStyle';
 import { drawPicture } from './picture';
 import { drawBlocks, drawBull, drawGrid, drawScoringRings, type Palette } from './prints';
 import type { Random } from './random';
@@ -120,10 +120,11 @@ export async function generateScene(random: Random, photos: Image[]): Promise<Sc
   if (random.chance(0.25)) drawFlecks(brush);
   if (random.chance(0.1)) drawPimples(brush);
   if (random.chance(0.1)) markWithPen(brush, shots);
-  const style =
-    print.draw === drawScoringRings && random.chance(0.16)
-      ? pelletStyle(random, palette.paper)
-      : holeStyle(random, anyHoleKind(random, print.dark), palette.paper);
+  const style = random.weighted([
+    [print.draw === drawScoringRings ? 16 : 0, pelletStyle],
+    [15, wadcutterStyle],
+    [85, () => holeStyle(random, anyHoleKind(random, print.dark), palette.paper)],
+  ])(random, palette.paper);
   drawHoles(brush, shots, style);
   if (random.chance(0.15)) drawTags(brush, shots, style);
   if (random.chance(0.6))

@@ -99,6 +99,31 @@ test.each(sheetFormatSchema.options.map((format, index) => [format, [0.224, 0.26
   },
 );
 
+test('holes as round as printed dots are found, on a printed edge and on the aim too', async () => {
+  const shots = [
+    [0, 0],
+    [0.4, 0.1],
+    [-0.3, 0.35],
+    [0.1, -0.55],
+    [-0.7, -0.4],
+  ].map(([x, y]) => ({ x, y }));
+  const { wipe, cracks } = RIFLE_HOLES;
+  const style = {
+    ...RIFLE_HOLES,
+    opening: 1,
+    lobes: 0,
+    jag: 0,
+    rim: 0,
+    petals: 0,
+    wipe: { ...wipe, strength: 0 },
+    cracks: { ...cracks, count: 0 },
+  };
+  const shoot = { size: { width: 400, height: 400 }, pxPerInch: 150, bulletIn: 0.308, style, seed: 2 };
+  const photo = await photographTarget({ ...shoot, sheet: describeSheet('app_1in', 'letter'), shots });
+  const photoToSheet = chain(translation(-200, -200), scaling(1 / 150));
+  expectHolesAt(await holesIn(photo, { photoToSheet, bulletPx: 0.308 }), shots, 0.02);
+});
+
 test('the shots of ragged five-shot holes are told apart, and give the spread', async () => {
   const scores = [];
   for (let index = 0; index < 10; index++)

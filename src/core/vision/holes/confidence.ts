@@ -10,7 +10,7 @@ const chanceAt = (logOdds: number): number => 1 / (1 + Math.exp(-logOdds));
 export const logOddsOf = (chance: number): number => Math.log((chance + 0.0002) / (1.0002 - chance));
 
 // Real photos have far more clutter for each hole than the training scenes, so the odds are set on real photos.
-const EVEN_ODDS_EVIDENCE = 2.7;
+const EVEN_ODDS_EVIDENCE = 2.9;
 const ODDS_PER_EVIDENCE = 0.9;
 
 /** That a mark is a bullet hole, from the inspector's highest cover in it and the scout's highest heat. */

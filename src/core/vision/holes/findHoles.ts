@@ -2,6 +2,7 @@ import { project } from '@/core/geometry/transform';
 import type { FoundHole, HoleSearch, Photo } from '@/types/vision.types';
 import type { AnswerMap } from './answerMap';
 import { chooseHoles } from './chooseHoles';
+import { weighByCompany } from './company';
 import { holeWidthAmong } from './holeWidth';
 import { inspect } from './inspect';
 import { firstLooks, secondLooks } from './looks';
@@ -47,7 +48,7 @@ export async function surveyHoles(
   const { area, leads, map, firstOpenings } =
     holeWidth === 1 ? stated : await searchAt(holeWidth, 'resizedSweep', 'resizedLooks');
   await inStage('secondLooks', secondLooks(firstOpenings), (look) => inspectOne(area.fromPhoto, map, look));
-  const openings = openingsIn(map, leads);
+  const openings = weighByCompany(openingsIn(map, leads));
   search.onProgress?.(1);
 
   return (shotsFired) =>
