@@ -29,7 +29,7 @@ function checkBundles(folder: string): void {
   for (const platform of ['ios', 'android']) {
     ok(
       fileMetadata[platform]?.assets.filter(({ ext }) => ext === 'tflite').length ===
-        readdirSync('src/assets/models').length,
+        readdirSync('src/assets/models').filter((file) => file.endsWith('.tflite')).length,
       `The ${platform} bundle lacks a network of the hole finder`,
     );
   }
