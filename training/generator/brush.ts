@@ -17,6 +17,9 @@ export const polar = (from: Point, angle: number, length: number): Point => ({
   y: from.y + length * Math.sin(angle),
 });
 
+export const shifted = (shape: Point[], angle: number, length: number): Point[] =>
+  shape.map((point) => polar(point, angle, length));
+
 export function trace({ ctx }: Brush, ...shapes: Point[][]): void {
   ctx.beginPath();
   for (const shape of shapes)

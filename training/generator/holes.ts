@@ -1,6 +1,6 @@
 import { distance } from '@/core/geometry/points';
 import type { Point } from '@/types/geometry.types';
-import { blob, fill, flood, glow, line, mottle, polar, trace, wander, type Brush } from './brush';
+import { blob, fill, flood, glow, line, mottle, polar, shifted, trace, wander, type Brush } from './brush';
 import { BLACK, css, grey, mix, WHITE } from './colour';
 import type { HoleStyle } from './holeStyle';
 import { TURN, type Random } from './random';
@@ -92,7 +92,7 @@ function drawFibres(brush: Brush, { centre, radius, outline, cracks }: Tear, sty
   for (const { angle, reach } of cracks) {
     const root = polar(polar(centre, angle, radius * 0.8), random.angle(), crooked * random.between(0, 1.3));
     const path = wander(random, root, angle, reach - radius * 0.8, 0.28);
-    const beside = path.map((point) => polar(point, style.shadow.angle, width * 0.8));
+    const beside = shifted(path, style.shadow.angle, width * 0.8);
     line(brush, beside, width * 0.8, css(BLACK, darkness * random.between(0.3, 1.2)));
     line(brush, path, width * random.between(0.6, 1.3), css(sooty, strength * random.between(0.4, 1.1)));
   }
@@ -157,7 +157,7 @@ function drawBacker(brush: Brush, tears: Tear[], style: HoleStyle): void {
     [0.7, 0.5],
     [1.2, 1],
   ] as const) {
-    trace(brush, ...gaps.map((gap) => gap.map((point) => polar(point, shadow.angle, shadow.length * share))));
+    trace(brush, ...gaps.map((gap) => shifted(gap, shadow.angle, shadow.length * share)));
     ctx.fillStyle = css(backer, alpha);
     ctx.fill();
   }
@@ -210,7 +210,7 @@ export function drawTags(brush: Brush, centres: Point[], { core, shadow }: HoleS
     const radius = random.scale(0.12, 0.42);
     const at = polar(centre, random.angle(), RADIUS + radius * random.between(0, 0.8));
     const tag = blob(random, at, radius, 0.3, 0.15);
-    const shade = tag.map((point) => polar(point, shadow.angle, shadow.length / 2));
+    const shade = shifted(tag, shadow.angle, shadow.length / 2);
     fill(brush, shade, css(BLACK, random.between(0.1, 0.6)));
     fill(brush, tag, css(mix(core, BLACK, random.between(0, 0.25))));
     line(brush, wander(random, at, random.angle(), radius, 0.5), 0.05, css(BLACK, random.between(0, 0.4)));

@@ -1,4 +1,3 @@
-import type { Point } from '@/types/geometry.types';
 import {
   blob,
   box,
@@ -10,6 +9,7 @@ import {
   ORIGIN,
   placed,
   polar,
+  shifted,
   trace,
   wander,
   type Brush,
@@ -20,9 +20,6 @@ import { TURN } from './random';
 
 /** Something that is not a hole, drawn around the origin. */
 export type Distractor = (brush: Brush, palette: Palette) => void;
-
-const shifted = (shape: Point[], angle: number, length: number): Point[] =>
-  shape.map((point) => polar(point, angle, length));
 
 /** A strip of tape, with the wrinkles and glints that it gets. */
 export const tape: Distractor = (brush) => {

@@ -25,12 +25,11 @@ export async function leadsIn(photo: Photo, scout: Network, area: SearchArea, ti
   const toTile = chain(area.fromPhoto, scaling(1 / ZOOM), translation(-origin.x, -origin.y));
   const answers = await scout((await photo.render(toTile, { width: sidePx, height: sidePx })).rgba);
   const leads: Lead[] = [];
-  const lowest = LOWEST_LEAD;
   for (let y = keep.y; y < keep.y + keep.height; y += cellPx) {
     let cell = ((y - origin.y) * CELLS + keep.x - origin.x) / cellPx;
     for (let x = keep.x; x < keep.x + keep.width; x += cellPx, cell++) {
       const heat = answers[cell]!;
-      if (heat < lowest) continue;
+      if (heat < LOWEST_LEAD) continue;
       if (heat >= WARM || [-1, 1, -CELLS, CELLS].every((step) => heat >= (answers[cell + step] ?? 0)))
         leads.push({ x: (x + cellPx / 2) * ZOOM, y: (y + cellPx / 2) * ZOOM, heat });
     }
